@@ -1,0 +1,49 @@
+const ESM_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@react-navigation",
+  "@shopify",
+  "@?tamagui",
+  "@reduxjs",
+  "react-redux",
+  "immer",
+  "uuid",
+  "p-limit",
+  "yocto-queue",
+  "@noble",
+  "fast-png",
+  "iobuffer",
+  "client-zip",
+  "env-paths",
+  "is-safe-filename",
+];
+
+const shared = {
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+  modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/.cache"],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: "react-native-worklets/jest/resolver",
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  testMatch: ["<rootDir>/{app,views,components,hooks,utils,constants}/**/*.test.ts?(x)"],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    phone("ios"),
+    phone("android"),
+    {
+      ...shared,
+      displayName: "server",
+      testEnvironment: "node",
+      transform: { "\\.m?[jt]s$": "<rootDir>/test/transformForNode.js" },
+      testMatch: ["<rootDir>/{server,contract}/**/*.test.ts"],
+    },
+  ],
+};

@@ -1,0 +1,4 @@
+import { buildServer, buildWeb } from "./setUp.mjs";
+
+await buildServer();
+await buildWeb();

@@ -1,0 +1,11 @@
+// Renders the app's icons from assets/mark.svg.
+import sharp from "sharp";
+
+const mark = (size) => sharp("assets/mark.svg").resize(size, size);
+
+await mark(1024).flatten({ background: "#ffcfad" }).toFile("assets/icon.png");
+await mark(512).toFile("assets/splash.png");
+// Android's launchers may cut away the outer third.
+await mark(720)
+  .extend({ top: 152, right: 152, bottom: 152, left: 152, background: "#0000" })
+  .toFile("assets/adaptive-icon.png");
