@@ -1,0 +1,34 @@
+import type { Stamp } from "./images";
+
+export interface Preferences {
+  notificationsOn: boolean;
+  backupOn: boolean;
+}
+
+export interface User extends Preferences {
+  id: string;
+  displayName: string;
+  email: string | null;
+  createdAt: Stamp;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface Registration extends Credentials {
+  displayName: string;
+  backupOn?: boolean;
+}
+
+export interface SignedIn {
+  token: string;
+  user: User;
+}
+
+/** The body of `POST /devices`. The push token lives as long as the sign-in that sent it. */
+export interface PushDevice {
+  platform: "ios" | "android";
+  token: string;
+}

@@ -1,0 +1,114 @@
+// An image as it travels between the app and the server.
+
+export const IMAGE_TYPES = {
+  "image/jpeg": { extension: "jpg", name: "JPEG" },
+  "image/heic": { extension: "heic", name: "HEIC" },
+  "image/png": { extension: "png", name: "PNG" },
+  "image/webp": { extension: "webp", name: "WebP" },
+  "image/avif": { extension: "avif", name: "AVIF" },
+  "image/tiff": { extension: "tif", name: "TIFF" },
+} as const;
+export type ImageMime = keyof typeof IMAGE_TYPES;
+
+export const TIME_SOURCES = ["shutter", "photo", "import"] as const;
+export type TimeSource = (typeof TIME_SOURCES)[number];
+
+/** A UTC instant as `Date.toISOString` writes it, so that text order is time order. */
+export type Stamp = string;
+
+/** Written once, when the image is taken in. */
+export interface OriginalFacts {
+  /** The clock where the photo was taken, with its offset if that is known. */
+  readonly capturedAt: string;
+  readonly timeSource: TimeSource;
+  readonly sha256: string;
+  readonly mime: ImageMime;
+  readonly bytes: number;
+  /** As displayed, after orientation. */
+  readonly width: number;
+  readonly height: number;
+}
+
+/** What people edit. Each field merges on its own stamp. */
+export interface ImageFields {
+  title: string;
+  specimen: string;
+  magnification: number | null;
+  stain: string | null;
+  notes: string;
+  categoryId: string | null;
+  labId: string | null;
+}
+export type ImageField = keyof ImageFields;
+
+export const BLANK_FIELDS: Readonly<ImageFields> = {
+  title: "",
+  specimen: "",
+  magnification: null,
+  stain: null,
+  notes: "",
+  categoryId: null,
+  labId: null,
+};
+
+/** A field without a stamp has never been set. */
+export type FieldStamps = Partial<Record<ImageField, Stamp>>;
+
+/** Whether an image has a tag or is in a collection. Removals are kept so that they merge too. */
+export interface LabelLink {
+  labelId: string;
+  linked: boolean;
+  updatedAt: Stamp;
+}
+
+/** The body of `PATCH /images/:id`. A field that `stamps` omits takes `updatedAt`. */
+export interface ImageEdit extends Partial<ImageFields> {
+  updatedAt: Stamp;
+  stamps?: FieldStamps;
+  links?: LabelLink[];
+}
+
+/** The body of `PUT /images/:id`. Sent again, it merges as an edit does. */
+export type ImageSubmission = OriginalFacts & ImageEdit;
+
+interface ServerImage extends OriginalFacts {
+  id: string;
+  /** Null once the author's account is gone. */
+  ownerId: string | null;
+  authorName: string;
+  notesEditorName: string | null;
+  /** Set once the server holds the whole original and its hash agrees. */
+  remoteKey: string | null;
+  hasThumb: boolean;
+  updatedAt: Stamp;
+}
+
+/** An image as its author sees it. */
+export interface ImageRecord extends ServerImage, ImageFields {
+  stamps: FieldStamps;
+  links: LabelLink[];
+  deletedAt: Stamp | null;
+}
+
+/** An image as the members of its lab see it. */
+export interface LabImage extends ServerImage, Omit<ImageFields, "categoryId" | "labId"> {
+  labId: string;
+  postedAt: Stamp;
+  notesUpdatedAt: Stamp | null;
+  categoryName: string | null;
+  tagNames: string[];
+  /** What others download: the original, a copy without its position, or nothing but the thumbnail. */
+  memberFile:
+    | { kind: "original" }
+    | { kind: "withoutPosition"; sha256: string; bytes: number }
+    | { kind: "none" };
+}
+
+export type FilePart = "original" | "thumb";
+
+/** The answer to an upload, and to `GET /images/:id/upload`. */
+export interface UploadState {
+  /** The offset at which the next piece starts. */
+  received: number;
+  remoteKey: string | null;
+}

@@ -1,0 +1,17 @@
+/** Every size that the app and the server both enforce. Lengths count UTF-16 units. */
+export const LIMITS = {
+  originalBytes: 200_000_000,
+  originalPixels: 250_000_000,
+  thumbnailBytes: 1_000_000,
+  thumbnailEdge: 400,
+  title: 80,
+  specimen: 80,
+  stain: 80,
+  notes: 5000,
+  magnification: 10_000_000,
+  labelName: { category: 40, tag: 30, collection: 60 },
+  description: 1000,
+  labName: 60,
+  comment: 2000,
+  displayName: 40,
+} as const;

@@ -1,0 +1,5 @@
+import type { Lab } from "../../contract/labs";
+
+export interface LabsApi {
+  labs(): Promise<Lab[]>;
+}
