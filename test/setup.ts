@@ -1,0 +1,16 @@
+// Swaps each native library for its stand-in: `standins/NAME.ts` stands in for the package NAME.
+import fs from "node:fs";
+import path from "node:path";
+import { configure } from "@testing-library/react-native";
+import fc from "fast-check";
+import "react-native-gesture-handler/jestSetup";
+import "./deviceFolder";
+
+const folder = path.join(__dirname, "standins");
+for (const file of fs.readdirSync(folder, { recursive: true, encoding: "utf8" })) {
+  const name = /^(.*)\.tsx?$/.exec(file)?.[1];
+  if (name) jest.doMock(name, () => jest.requireActual(path.join(folder, file)));
+}
+
+fc.configureGlobal({ seed: 1 });
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,3 @@
+export const createURL = (path: string) => `microscope:/${path}`;
+
+export const openSettings = jest.fn(async () => {});

@@ -1,0 +1,12 @@
+import { openDatabase, type Database } from "../db/database";
+
+/** One person's images on this device. Each account has its own, and so has whoever has none. */
+export interface Archive {
+  /** Names the database, and the folder that new files go to. */
+  id: string;
+  db: Database;
+}
+
+export async function openArchive(id: string): Promise<Archive> {
+  return { id, db: await openDatabase(`${id}.db`) };
+}

@@ -1,0 +1,81 @@
+// One SQLite connection, used by one caller at a time, that tells listeners what a write touched.
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import pLimit from "p-limit";
+import { migrate } from "./migrate";
+import { MIGRATIONS } from "./migrations";
+import { transact } from "./transact";
+
+export type SqlValue = string | number | null;
+
+export const TOPICS = ["images", "files", "labels", "queue", "labs", "comments"] as const;
+/** What a write can change. Screens and background work follow the topics that they read. */
+export type Topic = (typeof TOPICS)[number];
+
+export interface Reader {
+  all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  first<Row>(sql: string, params?: SqlValue[]): Promise<Row | null>;
+}
+
+export interface Transaction extends Reader {
+  run(sql: string, params?: SqlValue[]): Promise<{ changes: number; lastInsertRowId: number }>;
+  /** Adds to the topics announced once this transaction commits. */
+  touch(...topics: Topic[]): void;
+}
+
+export interface Database extends Reader {
+  /** Runs `work` in one durable transaction. Inside it use `tx` only: the database waits for it. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  subscribe(listener: (topics: Topic[]) => void): () => void;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(name: string): Promise<Database> {
+  const connection = await openDatabaseAsync(name);
+  try {
+    // Exclusive locking lets a browser, which has no shared memory for SQLite, use the WAL too.
+    // On iOS only fullfsync reaches the flash.
+    await connection.execAsync(`
+      PRAGMA locking_mode = EXCLUSIVE;
+      PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
+      PRAGMA fullfsync = ON;
+      PRAGMA foreign_keys = ON;
+      PRAGMA temp_store = MEMORY;
+    `);
+    await migrate(connection, MIGRATIONS);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  return takeTurns(connection);
+}
+
+function takeTurns(connection: SQLiteDatabase): Database {
+  const inTurn = pLimit(1);
+  const listeners = new Set<(topics: Topic[]) => void>();
+  const reader: Reader = {
+    all: (sql, params = []) => connection.getAllAsync(sql, params),
+    first: (sql, params = []) => connection.getFirstAsync(sql, params),
+  };
+
+  return {
+    all: (sql, params) => inTurn(() => reader.all(sql, params)),
+    first: (sql, params) => inTurn(() => reader.first(sql, params)),
+    async write(work) {
+      const touched = new Set<Topic>();
+      const tx: Transaction = {
+        ...reader,
+        run: (sql, params = []) => connection.runAsync(sql, params),
+        touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
+      };
+      const result = await inTurn(() => transact(connection, () => work(tx)));
+      if (touched.size > 0) listeners.forEach((listener) => listener([...touched]));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => inTurn(() => connection.closeAsync()),
+  };
+}

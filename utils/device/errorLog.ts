@@ -1,0 +1,28 @@
+// The latest errors, kept on this device for the user to read or copy. Nothing is sent anywhere.
+import { setting } from "./settings";
+
+export interface LoggedError {
+  at: string;
+  /** What the app was doing, such as "Saving a shot". */
+  during: string;
+  message: string;
+}
+
+const KEPT = 100;
+
+export const errorLog = setting<LoggedError[]>("errorLog", []);
+
+export function messageOf(error: unknown): string {
+  return typeof error === "object" && error !== null && "message" in error
+    ? String(error.message)
+    : String(error);
+}
+
+export function logError(during: string, error: unknown): void {
+  const entry = { at: new Date().toISOString(), during, message: messageOf(error) };
+  try {
+    errorLog.set([entry, ...errorLog.get()].slice(0, KEPT));
+  } catch {
+    // On a full disk the error being logged matters more than the log.
+  }
+}
