@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { XStack } from "tamagui";
+import type { Tone } from "../constants/colors";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface Props extends Pick<TouchableProps, "role" | "aria-label" | "aria-checked" | "disabled"> {
+  label: string;
+  /** Without it the chip is only a label. */
+  onPress?: () => void;
+  tone?: Tone;
+  icon?: IconName;
+  endIcon?: IconName;
+}
+
+export function Chip({ label, onPress, tone = "grey", icon, endIcon, ...props }: Props): ReactNode {
+  const pill = (
+    <XStack
+      minHeight={onPress ? 34 : 28}
+      maxWidth="100%"
+      paddingHorizontal="$3"
+      gap="$1"
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$pill"
+      backgroundColor={`$${tone}Fill`}
+    >
+      {icon && <Icon name={icon} size={15} color={`${tone}Text`} />}
+      <Text kind="small" color={`$${tone}Text`} numberOfLines={1} flexShrink={1}>
+        {label}
+      </Text>
+      {endIcon && <Icon name={endIcon} size={14} color={`${tone}Text`} />}
+    </XStack>
+  );
+  if (!onPress) return pill;
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={{ maxWidth: "100%" }} {...props}>
+      {pill}
+    </Touchable>
+  );
+}

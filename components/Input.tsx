@@ -1,0 +1,62 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+import { XStack } from "tamagui";
+import { TOUCH_SIZE } from "../constants/layout";
+import { usePalette } from "../hooks/usePalette";
+
+export interface InputProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  ref?: Ref<TextInput>;
+  invalid?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+/** A text box with no visible label. Forms use TextField. */
+export function Input({ label, invalid, before, after, style, ...props }: InputProps): ReactNode {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  return (
+    <XStack
+      alignItems="center"
+      paddingLeft={before ? "$3" : 0}
+      borderRadius="$field"
+      borderWidth={1}
+      borderColor={invalid ? "$redText" : focused ? "$tint" : "$line"}
+      backgroundColor="$field"
+    >
+      {before}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.quiet}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          props.onBlur?.(event);
+        }}
+        style={[
+          {
+            flex: 1,
+            minWidth: 0,
+            minHeight: props.multiline ? 2 * TOUCH_SIZE : TOUCH_SIZE,
+            paddingHorizontal: before ? 8 : 12,
+            paddingVertical: 10,
+            color: palette.text,
+            fontFamily: "Inter",
+            fontSize: 16,
+            textAlignVertical: props.multiline ? "top" : "center",
+            outlineStyle: "solid",
+            outlineWidth: 0,
+          },
+          style,
+        ]}
+      />
+      {after}
+    </XStack>
+  );
+}

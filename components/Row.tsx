@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { XStack, YStack } from "tamagui";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export interface RowProps extends Pick<
+  TouchableProps,
+  "role" | "aria-label" | "aria-checked" | "disabled"
+> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** A bold title, as a list of named things has. */
+  strong?: boolean;
+  destructive?: boolean;
+  /** What ends the row. A row that can be pressed has a chevron unless this is given, or null. */
+  end?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Row(props: RowProps): ReactNode {
+  const { title, subtitle, icon, strong, destructive, end, onPress, ...touch } = props;
+  const content = (
+    <XStack minHeight={52} paddingHorizontal="$4" paddingVertical="$2" gap="$3" alignItems="center">
+      {icon && <Icon name={icon} color={destructive ? "redText" : "quiet"} />}
+      <YStack flex={1}>
+        <Text kind={strong ? "strong" : undefined} color={destructive ? "$redText" : "$text"}>
+          {title}
+        </Text>
+        {subtitle && <Text kind="quiet">{subtitle}</Text>}
+      </YStack>
+      {end === undefined ? onPress && <Icon name="chevron-forward" size={18} color="quiet" /> : end}
+    </XStack>
+  );
+  if (!onPress) return content;
+  return (
+    <Touchable onPress={() => onPress()} {...touch}>
+      {content}
+    </Touchable>
+  );
+}

@@ -1,0 +1,8 @@
+/** The least height and width of anything that can be tapped. */
+export const TOUCH_SIZE = 44;
+
+/** Forms, lists and sheets stop growing at this width. */
+export const COLUMN_WIDTH = 640;
+
+/** Without the home bar beneath it. */
+export const TAB_BAR_HEIGHT = 56;

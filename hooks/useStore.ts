@@ -1,0 +1,11 @@
+import { useDispatch, useSelector } from "react-redux";
+import type { Workspace } from "../utils/account/workspace";
+import type { AppDispatch, AppState } from "../utils/store/store";
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<AppState>();
+
+/** The open archive and account. They stay the same for as long as the screen is mounted. */
+export function useWorkspace(): Workspace {
+  return useAppDispatch()((_dispatch, _getState, workspace) => workspace);
+}
