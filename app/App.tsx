@@ -1,0 +1,52 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactNode } from "react";
+import { DialogHost } from "../components/DialogHost";
+import { Notices } from "../components/Notices";
+import { useObservable } from "../hooks/useObservable";
+import { session } from "../utils/account/session";
+import { storageAccess } from "../utils/device/storageAccess";
+import { SignInScreen } from "../views/account/SignInScreen";
+import { StorageBlockedScreen } from "../views/start/StorageBlockedScreen";
+import { Navigation } from "./Navigation";
+import { Providers } from "./Providers";
+import { WorkspaceProvider } from "./WorkspaceProvider";
+
+const FONTS = {
+  Inter: require("@tamagui/font-inter/otf/Inter-Regular.otf"),
+  InterBold: require("@tamagui/font-inter/otf/Inter-SemiBold.otf"),
+  ...Ionicons.font,
+};
+
+export function App(): ReactNode {
+  const [fontsLoaded, fontsError] = useFonts(FONTS);
+  const ready = fontsLoaded || fontsError !== null;
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+  if (!ready) return null;
+
+  return (
+    <Providers>
+      <StatusBar style="auto" />
+      <CurrentSession />
+      <Notices />
+      <DialogHost />
+    </Providers>
+  );
+}
+
+function CurrentSession(): ReactNode {
+  const access = useObservable(storageAccess);
+  const current = useObservable(session);
+  if (access === "asking") return null;
+  if (access !== "held") return <StorageBlockedScreen reason={access} />;
+  if (current === null) return <SignInScreen />;
+  return (
+    <WorkspaceProvider session={current}>
+      <Navigation />
+    </WorkspaceProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import type { ReactNode } from "react";
+import { IconButton } from "../components/IconButton";
+import type { StackRoutes } from "../constants/routes";
+import { useNotificationTaps } from "../hooks/useNotificationTaps";
+import { ImageDetailScreen } from "../views/detail/ImageDetailScreen";
+import { ExportScreen } from "../views/export/ExportScreen";
+import { CreateLabScreen } from "../views/labs/CreateLabScreen";
+import { JoinLabScreen } from "../views/labs/JoinLabScreen";
+import { LabDetailScreen } from "../views/labs/LabDetailScreen";
+import { LabSettingsScreen } from "../views/labs/LabSettingsScreen";
+import { OrganiseScreen } from "../views/organise/OrganiseScreen";
+import { DeleteAccountScreen } from "../views/settings/DeleteAccountScreen";
+import { ErrorLogScreen } from "../views/settings/ErrorLogScreen";
+import { linking } from "./linking";
+import { HEADER, useNavigationTheme } from "./navigationTheme";
+import { Tabs } from "./Tabs";
+
+const Stack = createStackNavigator<StackRoutes>();
+
+const titled = (title: string): { title: string } => ({ title });
+
+export function Navigation(): ReactNode {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{ formatter: () => "Microscope Photo Organizer" }}
+    >
+      <Stack.Navigator
+        screenOptions={({ navigation }) => ({
+          ...HEADER,
+          cardStyle: { flex: 1 },
+          headerLeft: () => (
+            <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
+          ),
+        })}
+      >
+        <Stack.Screen name="Tabs" component={Home} options={{ headerShown: false }} />
+        <Stack.Screen name="ImageDetail" component={ImageDetailScreen} options={titled("Image")} />
+        <Stack.Screen name="Organise" component={OrganiseScreen} />
+        <Stack.Screen name="CreateLab" component={CreateLabScreen} options={titled("Create lab")} />
+        <Stack.Screen name="JoinLab" component={JoinLabScreen} options={titled("Join a lab")} />
+        <Stack.Screen name="LabDetail" component={LabDetailScreen} options={titled("Lab")} />
+        <Stack.Screen
+          name="LabSettings"
+          component={LabSettingsScreen}
+          options={titled("Lab settings")}
+        />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          options={titled("Delete account")}
+        />
+        <Stack.Screen name="ErrorLog" component={ErrorLogScreen} options={titled("Error log")} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function Home(): ReactNode {
+  useNotificationTaps();
+  return <Tabs />;
+}

@@ -1,0 +1,16 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { Provider } from "react-redux";
+import { Loading } from "../components/Loading";
+import { useSessionStore } from "../hooks/useSessionStore";
+import type { Session } from "../utils/account/session";
+import { OpenFailedScreen } from "../views/start/OpenFailedScreen";
+
+export function WorkspaceProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: Session }>): ReactNode {
+  const { store, error, retry } = useSessionStore(session);
+  if (error !== undefined) return <OpenFailedScreen cause={error} onRetry={retry} />;
+  if (!store) return <Loading label="Opening your archive" />;
+  return <Provider store={store}>{children}</Provider>;
+}

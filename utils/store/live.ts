@@ -1,0 +1,3 @@
+import type { BackgroundTask } from "./store";
+
+export const followLabs: BackgroundTask = () => () => {};
