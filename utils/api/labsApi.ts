@@ -1,5 +1,42 @@
-import type { Lab } from "../../contract/labs";
+import type { PushDevice } from "../../contract/accounts";
+import type {
+  Comment,
+  Feed,
+  Lab,
+  LabEdit,
+  LabFields,
+  LiveMessage,
+  Member,
+  Role,
+} from "../../contract/labs";
+
+export interface LiveListener {
+  onMessage(message: LiveMessage): void;
+  /** The socket ended or never opened. Not called once the listener has hung up. */
+  onClose(): void;
+}
 
 export interface LabsApi {
   labs(): Promise<Lab[]>;
+  createLab(fields: LabFields): Promise<Lab>;
+  joinLab(code: string): Promise<Lab>;
+  editLab(id: string, edit: LabEdit): Promise<Lab>;
+  regenerateCode(id: string): Promise<Lab>;
+  deleteLab(id: string): Promise<void>;
+  markLabRead(id: string): Promise<void>;
+
+  members(labId: string): Promise<Member[]>;
+  setRole(labId: string, userId: string, role: Exclude<Role, "owner">): Promise<void>;
+  /** With the caller's own id, leaves the lab. */
+  removeMember(labId: string, userId: string): Promise<void>;
+
+  feed(labId: string, since: string | null): Promise<Feed>;
+  /** Sent again with the same id, it adds nothing. */
+  addComment(imageId: string, comment: Pick<Comment, "id" | "body">): Promise<Comment>;
+  editComment(id: string, body: string): Promise<Comment>;
+  deleteComment(id: string): Promise<void>;
+
+  registerDevice(device: PushDevice): Promise<void>;
+  /** Opens one socket for all of the caller's labs. Returns the way to hang up. */
+  listen(listener: LiveListener): () => void;
 }

@@ -1,0 +1,34 @@
+import apn from "@parse/node-apn";
+import { SEND_TIMEOUT_MS, type Sender } from "./sender";
+import type { ApnsSettings } from "./settings";
+
+const DEAD_REASONS = ["Unregistered", "ExpiredToken", "BadDeviceToken"];
+
+export function createApnsSender({ url, key, keyId, teamId, topic }: ApnsSettings): Sender {
+  const provider = new apn.Provider({
+    token: { key, keyId, teamId },
+    address: url.host,
+    port: Number(url.port || 443),
+    requestTimeout: SEND_TIMEOUT_MS,
+  });
+  return {
+    async send(token, { title, body, target }) {
+      const notification = new apn.Notification({
+        topic,
+        pushType: "alert",
+        alert: { title, body },
+        sound: "default",
+        threadId: target.labId,
+        // On iOS expo-notifications hands the app this one key and no other.
+        payload: { body: target },
+      });
+      // The library writes the token into the request's path as it is.
+      const [failure] = (await provider.send(notification, encodeURIComponent(token))).failed;
+      if (!failure) return "sent";
+      const reason = failure.response?.reason ?? failure.error?.message ?? `${failure.status}`;
+      if (DEAD_REASONS.includes(reason)) return "dead";
+      throw new Error(reason);
+    },
+    close: () => new Promise((resolve) => void provider.shutdown(resolve)),
+  };
+}
