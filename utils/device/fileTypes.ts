@@ -1,0 +1,18 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** An address that an image view can show. Release it once nothing shows it. */
+export interface OpenUri {
+  uri: string;
+  release(): void;
+}
+
+/** What the camera or a picker hands over. */
+export interface IncomingFile {
+  name: string;
+  size: number;
+  read(): Promise<Bytes>;
+  /** Puts these very bytes at a path in the app's folder, whole or not at all. */
+  keepAs(path: string): Promise<void>;
+  /** Removes the temporary copy, if there is one. A user's own file is never touched. */
+  discard(): Promise<void>;
+}

@@ -1,0 +1,97 @@
+// The app's permanent files, in the origin's private file system.
+import type { Bytes, OpenUri } from "./fileTypes";
+import { sha256 } from "./sha256";
+
+/** Chromium, Firefox and Safari all rename private files, though TypeScript does not list it. */
+interface MovableHandle extends FileSystemFileHandle {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+async function locate(path: string, create = false): Promise<[FileSystemDirectoryHandle, string]> {
+  const names = path.split("/");
+  return [await folderAt(names.slice(0, -1), create), names[names.length - 1]];
+}
+
+function ifMissing<Value>(value: Value): (error: Error) => Value {
+  return (error) => {
+    if (error.name === "NotFoundError") return value;
+    throw error;
+  };
+}
+
+/** The browser's own handle for a path, for other browser modules. */
+export async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
+  const [folder, name] = await locate(path, create);
+  return folder.getFileHandle(name, { create });
+}
+
+/** The file as a Blob, which stays on disk until it is read. */
+export async function blobAt(path: string): Promise<File> {
+  return (await handleAt(path)).getFile();
+}
+
+/** Null if there is no such file. An interrupted write leaves an empty one, which counts as none. */
+export async function fileSize(path: string): Promise<number | null> {
+  return blobAt(path).then(({ size }) => size || null, ifMissing(null));
+}
+
+export async function readFile(path: string, start?: number, end?: number): Promise<Bytes> {
+  return new Uint8Array(await (await blobAt(path)).slice(start, end).arrayBuffer());
+}
+
+export async function hashFile(path: string): Promise<string> {
+  return sha256(await readFile(path));
+}
+
+/** Writes the whole file or nothing, replacing any that is there. */
+export async function writeFile(path: string, content: Bytes | Blob): Promise<void> {
+  const stream = await (await handleAt(path, true)).createWritable();
+  await stream.write(content);
+  await stream.close();
+}
+
+/** Makes an empty file, whose name is all that it says. */
+export async function createMarker(path: string): Promise<void> {
+  await handleAt(path, true);
+}
+
+/** Renames, replacing any file at `to`. */
+export async function moveFile(from: string, to: string): Promise<void> {
+  await ((await handleAt(from)) as MovableHandle).move(...(await locate(to, true)));
+}
+
+/** A file that is already gone is no error. */
+export async function removeFile(path: string): Promise<void> {
+  await locate(path)
+    .then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
+    .catch(ifMissing(undefined));
+}
+
+export const removeFolder = removeFile;
+
+/** The names in a folder; none if it does not exist. */
+export async function listFolder(path: string): Promise<string[]> {
+  const folder = await folderAt(path.split("/")).catch(ifMissing(null));
+  return folder ? Array.fromAsync(folder.keys()) : [];
+}
+
+/** What is left of this site's quota, which is all that a browser tells. */
+export async function freeBytes(): Promise<number> {
+  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+  return quota - usage;
+}
+
+export async function openUri(path: string): Promise<OpenUri> {
+  return blobUri(await blobAt(path));
+}
+
+export function blobUri(blob: Blob): OpenUri {
+  const uri = URL.createObjectURL(blob);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
