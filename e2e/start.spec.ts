@@ -13,3 +13,13 @@ test("a second tab says so, and takes over when the first closes", async ({ open
   await page.close();
   await expect(second.getByRole("tab", { name: "Archive" })).toBeVisible();
 });
+
+test("the app opens when its server is gone", async ({ openDevice, server }) => {
+  const device = await openDevice();
+  await startWithoutAccount(device.page);
+  await device.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await server.stop();
+
+  const page = await device.restart();
+  await expect(page.getByRole("tab", { name: "Archive" })).toBeVisible();
+});

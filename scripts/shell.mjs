@@ -33,7 +33,8 @@ export async function whenChanged(sources, stamp, work) {
   fs.writeFileSync(stamp, digest);
 }
 
-function filesIn(source) {
+/** Every file at or under a path, tests aside. */
+export function filesIn(source) {
   if (!fs.statSync(source).isDirectory()) return /\.test\.tsx?$/.test(source) ? [] : [source];
   return fs.readdirSync(source).flatMap((name) => filesIn(path.join(source, name)));
 }
