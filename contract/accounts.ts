@@ -1,5 +1,8 @@
 import type { Stamp } from "./images";
 
+/** Stands for the name of an author whose account is gone. */
+export const FORMER_MEMBER = "Former member";
+
 export interface Preferences {
   notificationsOn: boolean;
   backupOn: boolean;

@@ -29,6 +29,16 @@ export interface OriginalFacts {
   readonly height: number;
 }
 
+export const FACT_NAMES = [
+  "capturedAt",
+  "timeSource",
+  "sha256",
+  "mime",
+  "bytes",
+  "width",
+  "height",
+] as const satisfies (keyof OriginalFacts)[];
+
 /** What people edit. Each field merges on its own stamp. */
 export interface ImageFields {
   title: string;
@@ -50,6 +60,8 @@ export const BLANK_FIELDS: Readonly<ImageFields> = {
   categoryId: null,
   labId: null,
 };
+
+export const IMAGE_FIELDS = Object.keys(BLANK_FIELDS) as readonly ImageField[];
 
 /** A field without a stamp has never been set. */
 export type FieldStamps = Partial<Record<ImageField, Stamp>>;

@@ -65,3 +65,6 @@ export type LiveMessage =
   | { type: "comment.created" | "comment.updated"; labId: string; comment: Comment }
   | { type: "comment.deleted"; labId: string; commentId: string }
   | { type: "lab.changed"; labId: string };
+
+/** The codes with which the server closes `/live` when reconnecting would not help. */
+export const LIVE_CLOSED = { signedOut: 4401, labNotFound: 4404 } as const;

@@ -10,6 +10,8 @@ export const LIMITS = {
   notes: 5000,
   magnification: 10_000_000,
   labelName: { category: 40, tag: 30, collection: 60 },
+  /** Tags and collections of one image, removed ones included. */
+  links: 1000,
   description: 1000,
   labName: 60,
   comment: 2000,

@@ -1,0 +1,77 @@
+import * as yup from "yup";
+import {
+  FACT_NAMES,
+  IMAGE_FIELDS,
+  IMAGE_TYPES,
+  TIME_SOURCES,
+  type ImageEdit,
+  type ImageMime,
+  type ImageSubmission,
+  type OriginalFacts,
+} from "./images";
+import { LIMITS } from "./limits";
+import { parse, refusal } from "./refusals";
+import { choice, clockTime, flag, stamp, text, uuid, wholeNumber } from "./values";
+
+export const imageFieldSchemas = {
+  title: text("Title", LIMITS.title),
+  specimen: text("Specimen", LIMITS.specimen),
+  magnification: wholeNumber("Magnification", LIMITS.magnification).nullable(),
+  stain: text("Stain", LIMITS.stain).nullable(),
+  notes: text("Notes", LIMITS.notes),
+  categoryId: uuid("categoryId").nullable(),
+  labId: uuid("labId").nullable(),
+};
+
+const linkSchema = yup
+  .object({
+    labelId: uuid("labelId").required(),
+    linked: flag("linked").required(),
+    updatedAt: stamp("A link's updatedAt").required(),
+  })
+  .typeError("Each link must be an object");
+
+const editSchema = yup.object({
+  ...imageFieldSchemas,
+  updatedAt: stamp("updatedAt").required(),
+  stamps: yup
+    .object(Object.fromEntries(IMAGE_FIELDS.map((name) => [name, stamp(`stamps.${name}`)])))
+    .typeError("stamps must be an object"),
+  links: yup
+    .array(linkSchema.required())
+    .typeError("links must be a list")
+    .max(LIMITS.links, `An image can have at most ${LIMITS.links} tags and collections`),
+});
+
+const count = (label: string): yup.NumberSchema<number> =>
+  wholeNumber(label, Number.MAX_SAFE_INTEGER).required();
+
+const submissionSchema = editSchema.shape({
+  capturedAt: clockTime("capturedAt").required(),
+  timeSource: choice("timeSource", TIME_SOURCES),
+  sha256: text("sha256", 64)
+    .matches(/^[\da-f]{64}$/, "sha256 must be 64 lower-case hexadecimal digits")
+    .required(),
+  mime: choice("mime", Object.keys(IMAGE_TYPES) as ImageMime[]),
+  bytes: count("bytes"),
+  width: count("width"),
+  height: count("height"),
+});
+
+export function parseSubmission(body: unknown): ImageSubmission {
+  const image = parse(submissionSchema, body);
+  if (image.bytes > LIMITS.originalBytes || image.width * image.height > LIMITS.originalPixels) {
+    throw refusal("originalTooLarge");
+  }
+  return image;
+}
+
+export function parseEdit(body: unknown): ImageEdit {
+  if (FACT_NAMES.some((name) => name in Object(body))) throw refusal("writeOnce");
+  return parse(editSchema, body);
+}
+
+/** Refuses a record that is sent again with other write-once facts. */
+export function requireSameFacts(held: OriginalFacts, sent: OriginalFacts): void {
+  if (FACT_NAMES.some((name) => held[name] !== sent[name])) throw refusal("writeOnce");
+}

@@ -1,0 +1,115 @@
+// Last write wins, field by field and link by link, in whatever order the writes arrive.
+// Deletes win over edits. Only the server passes `now`, which pulls stamps from the future back.
+import {
+  IMAGE_FIELDS,
+  type FieldStamps,
+  type ImageEdit,
+  type ImageFields,
+  type LabelLink,
+  type Stamp,
+} from "./images";
+import type { LabelRecord, LabelSubmission } from "./labels";
+
+/** The stamp for an edit made now: never at or before that of the value it replaces. */
+export function nextStamp(now: number, replaced?: Stamp | null): Stamp {
+  return new Date(replaced ? Math.max(now, Date.parse(replaced) + 1) : now).toISOString();
+}
+
+interface Write {
+  value: unknown;
+  stamp: Stamp | undefined;
+}
+
+/** The incoming write's stamp if it wins. Equal stamps go to the greater value, on every device. */
+function winningStamp(held: Write, incoming: Write, now?: number): Stamp | null {
+  let { stamp } = incoming;
+  if (stamp === undefined) return null;
+  if (now !== undefined && stamp !== held.stamp) {
+    const latest = nextStamp(now, held.stamp);
+    if (stamp > latest) stamp = latest;
+  }
+  if (held.stamp === undefined || stamp > held.stamp) return stamp;
+  const greater = JSON.stringify(incoming.value) > JSON.stringify(held.value);
+  return stamp === held.stamp && greater ? stamp : null;
+}
+
+type Stamped<Fields> = Fields & { stamps: Partial<Record<keyof Fields, Stamp>> };
+
+function mergeFields<Fields, Held extends Stamped<Fields>>(
+  names: readonly (keyof Fields)[],
+  held: Held,
+  values: Partial<Fields>,
+  stampOf: (name: keyof Fields) => Stamp | undefined,
+  now?: number,
+): Held {
+  let merged = held;
+  for (const name of names) {
+    const value = values[name];
+    if (value === undefined) continue;
+    const before = { value: held[name], stamp: held.stamps[name] };
+    const stamp = winningStamp(before, { value, stamp: stampOf(name) }, now);
+    if (stamp) merged = { ...merged, [name]: value, stamps: { ...merged.stamps, [name]: stamp } };
+  }
+  return merged;
+}
+
+/** One link a label, in order of label id. */
+export function mergeLinks(
+  held: readonly LabelLink[],
+  incoming: readonly LabelLink[],
+  now?: number,
+): LabelLink[] {
+  const links = new Map(held.map((link) => [link.labelId, link]));
+  for (const { labelId, linked, updatedAt } of incoming) {
+    const link = links.get(labelId);
+    const before = { value: link?.linked, stamp: link?.updatedAt };
+    const stamp = winningStamp(before, { value: linked, stamp: updatedAt }, now);
+    if (stamp) links.set(labelId, { labelId, linked, updatedAt: stamp });
+  }
+  return [...links.values()].sort((a, b) => (a.labelId < b.labelId ? -1 : 1));
+}
+
+/** The part of an image that merges. */
+export interface ImageState extends ImageFields {
+  stamps: FieldStamps;
+  links: LabelLink[];
+  deletedAt?: Stamp | null;
+}
+
+/** A state as an edit. It leaves out the fields that were never set, so they overwrite nothing. */
+export function editFrom(state: ImageState): ImageEdit {
+  const set = IMAGE_FIELDS.filter((name) => state.stamps[name] !== undefined);
+  return {
+    ...Object.fromEntries(set.map((name) => [name, state[name]])),
+    updatedAt: Object.values(state.stamps).sort().pop() ?? nextStamp(0),
+    stamps: state.stamps,
+    links: state.links,
+  };
+}
+
+export function mergeImage<T extends ImageState>(held: T, edit: ImageEdit, now?: number): T {
+  if (held.deletedAt) return held;
+  const stampOf = (name: keyof ImageFields): Stamp => edit.stamps?.[name] ?? edit.updatedAt;
+  return {
+    ...mergeFields<ImageFields, T>(IMAGE_FIELDS, held, edit, stampOf, now),
+    links: mergeLinks(held.links, edit.links ?? [], now),
+  };
+}
+
+type LabelState = Omit<LabelSubmission, "kind" | "createdAt">;
+
+/** A label that was deleted, or merged into another, takes no more edits. */
+export function mergeLabel<T extends LabelState & Partial<LabelRecord>>(
+  held: T,
+  incoming: LabelState,
+  now?: number,
+): T {
+  if (held.deletedAt || held.mergedInto) return held;
+  return mergeFields<Omit<LabelState, "stamps">, T>(
+    ["name", "description"],
+    held,
+    incoming,
+    (name) => incoming.stamps[name],
+    now,
+  );
+}

@@ -1,0 +1,63 @@
+import { ValidationError, type Schema } from "yup";
+
+/** A request that the rules turn down, with its HTTP status and words fit to show. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+    /** Seconds until it is worth trying again. */
+    readonly retryAfter?: number,
+  ) {
+    super(message);
+  }
+}
+
+const REFUSALS = {
+  signedOut: [401, "Sign in again to continue"],
+  wrongCredentials: [401, "Wrong e-mail or password"],
+  emailTaken: [409, "This e-mail already has an account. Sign in instead"],
+  tooManyAttempts: [429, "Too many attempts, try again in 15 minutes"],
+
+  imageNotFound: [404, "Image not found"],
+  notYourImage: [403, "Only its author can change this image"],
+  writeOnce: [400, "An image's capture time and original can't be changed"],
+  originalTooLarge: [413, "An original can be at most 200 MB and 250 megapixels"],
+  wrongOriginal: [400, "The file is not this image's original: its size or checksum differs"],
+  wrongOffset: [409, "The piece doesn't start where the upload stopped"],
+  thumbnailTooLarge: [413, "A thumbnail can be at most 1 MB"],
+  badThumbnail: [400, "A thumbnail must be a whole JPEG or PNG file"],
+  fileNotUploaded: [404, "This file hasn't been uploaded yet"],
+  originalWithheld: [403, "Only the thumbnail is shared, since the original may hold a position"],
+  labelKindChanged: [400, "A label's kind can't be changed"],
+
+  labNotFound: [404, "Lab not found"],
+  ownerOnly: [403, "Only the lab's owner can do this"],
+  cannotPost: [403, "You can't post in this lab. Move the image to your archive or to another lab"],
+  codeNotFound: [404, "Code not found"],
+  labClosed: [423, "Lab is closed to new members"],
+  noFreeCode: [409, "Every join code on this server is in use. Keep the lab private for now"],
+  privateLab: [409, "A private lab has no code. Make it shared first"],
+  memberNotFound: [404, "Member not found"],
+  ownerStays: [403, "The owner can't leave the lab or change role. Delete the lab instead"],
+
+  commentNotFound: [404, "Comment not found"],
+  notYourComment: [403, "Only its author can change this comment"],
+  notInLab: [403, "Only images in a lab have comments"],
+} as const;
+
+export function refusal(reason: keyof typeof REFUSALS, retryAfter?: number): Refusal {
+  const [status, message] = REFUSALS[reason];
+  return new Refusal(status, message, retryAfter);
+}
+
+/** The body, tidied and without unknown keys. Throws a Refusal that names the first fault. */
+export function parse<T>(schema: Schema<T>, body: unknown): T {
+  if (typeof body !== "object" || body === null || Array.isArray(body)) {
+    throw new Refusal(400, "The request's body must be a JSON object");
+  }
+  try {
+    return schema.validateSync(body, { stripUnknown: true });
+  } catch (error) {
+    throw error instanceof ValidationError ? new Refusal(400, error.message) : error;
+  }
+}
