@@ -59,7 +59,7 @@ export interface Feed {
 
 /** What the server sends on `/live`. `ready` answers the client's first message, `{ token }`. */
 export type LiveMessage =
-  | { type: "ready" }
+  | { type: "ready" | "heartbeat" }
   | { type: "image.posted" | "image.updated"; labId: string; image: LabImage }
   | { type: "image.removed"; labId: string; imageId: string }
   | { type: "comment.created" | "comment.updated"; labId: string; comment: Comment }
@@ -68,3 +68,6 @@ export type LiveMessage =
 
 /** The codes with which the server closes `/live` when reconnecting would not help. */
 export const LIVE_CLOSED = { signedOut: 4401, labNotFound: 4404 } as const;
+
+/** Browsers and phones can't see ping frames, so the server also sends a message this often. */
+export const LIVE_HEARTBEAT_MS = 10_000;
