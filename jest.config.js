@@ -14,7 +14,6 @@ const ESM_PACKAGES = [
   "@noble",
   "fast-png",
   "iobuffer",
-  "client-zip",
   "env-paths",
   "is-safe-filename",
 ];

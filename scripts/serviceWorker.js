@@ -1,6 +1,6 @@
 // Keeps the browser app on the device, so that the archive opens when the server is out of reach.
 // The build puts FILES and VERSION in front of this.
-/* global FILES, VERSION, self, caches */
+/* global FILES, VERSION */
 const PATIENCE_MS = 2000;
 
 self.addEventListener("install", (event) => {
