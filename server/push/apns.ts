@@ -29,6 +29,6 @@ export function createApnsSender({ url, key, keyId, teamId, topic }: ApnsSetting
       if (DEAD_REASONS.includes(reason)) return "dead";
       throw new Error(reason);
     },
-    close: () => new Promise((resolve) => void provider.shutdown(resolve)),
+    close: () => provider.shutdown(),
   };
 }

@@ -3,18 +3,20 @@ import { ALERT_CHANNEL } from "../../contract/alerts";
 import { SEND_TIMEOUT_MS, type Sender } from "./sender";
 import type { FcmSettings } from "./settings";
 
-interface Refusal {
-  error?: { details?: { errorCode?: string; fieldViolations?: { field: string }[] }[] };
+interface FcmError {
+  message?: string;
+  details?: { errorCode?: string; fieldViolations?: { field: string }[] }[];
 }
 
-/** INVALID_ARGUMENT alone is not enough: it is also the answer to a fault in the message. */
+/** INVALID_ARGUMENT also answers a fault in the message, so it counts only if it names the token. */
 function blamesToken(error: unknown): boolean {
-  const details = (error as gaxios.GaxiosError<Refusal>).response?.data?.error?.details ?? [];
-  return details.some(
-    ({ errorCode, fieldViolations }) =>
-      errorCode === "UNREGISTERED" ||
-      fieldViolations?.some(({ field }) => field === "message.token"),
-  );
+  const { response } = error as gaxios.GaxiosError<{ error?: FcmError }>;
+  const { message = "", details = [] } = response?.data?.error ?? {};
+  const codes = details.map(({ errorCode }) => errorCode);
+  const fields = details.flatMap(({ fieldViolations = [] }) => fieldViolations);
+  const named =
+    message.includes("registration token") || fields.some(({ field }) => field === "message.token");
+  return codes.includes("UNREGISTERED") || (codes.includes("INVALID_ARGUMENT") && named);
 }
 
 export function createFcmSender({ url, account }: FcmSettings): Sender {
