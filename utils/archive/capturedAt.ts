@@ -1,0 +1,35 @@
+// Reading the clock, and wording a time as it was where the photo was taken.
+import dayjs from "dayjs";
+
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+
+/** The device's time and offset: "2027-01-06T14:03:22.123+01:00". */
+export function readClock(): string {
+  return dayjs().format("YYYY-MM-DDTHH:mm:ss.SSSZ");
+}
+
+/** The day where the photo was taken: "2027-01-06". */
+export function dayOf(capturedAt: string): string {
+  return capturedAt.slice(0, 10);
+}
+
+/** "6 Jan 2027". */
+export function formatDay(day: string): string {
+  const [year, month, date] = day.split("-").map(Number);
+  return `${date} ${MONTHS[month - 1]} ${year}`;
+}
+
+/** "Today", "Yesterday", or the day of the week. */
+export function nameDay(day: string, today: string): string {
+  if (day === today) return "Today";
+  if (Date.parse(today) - Date.parse(day) === 86_400_000) return "Yesterday";
+  return WEEKDAYS[new Date(day).getUTCDay()];
+}
+
+/** "6 Jan 2027, 14:03:22 +01:00", or without the offset where none is known. */
+export function formatCapturedAt(capturedAt: string): string {
+  const offset = /(Z|[+-]\d\d:\d\d)$/.exec(capturedAt)?.[0].replace("Z", "+00:00");
+  const clock = `${formatDay(dayOf(capturedAt))}, ${capturedAt.slice(11, 19)}`;
+  return offset ? `${clock} ${offset}` : clock;
+}

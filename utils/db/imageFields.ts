@@ -1,0 +1,86 @@
+// Setting one field on any number of images, and keeping their search text and sort keys right.
+import type { ImageField, ImageFields, Stamp } from "../../contract/images";
+import type { Reader, SqlValue, Transaction } from "./database";
+import { joined, listOf, raw, readValues, sql } from "./sql";
+import { searchText, sortKey } from "./textKeys";
+
+export const FIELD_COLUMNS: Record<ImageField, string> = {
+  title: "title",
+  specimen: "specimen",
+  magnification: "magnification",
+  stain: "stain",
+  notes: "notes",
+  categoryId: "category_id",
+  labId: "lab_id",
+};
+
+type Searched = { id: string } & Pick<ImageFields, "title" | "specimen" | "notes">;
+
+export async function storeImageText(tx: Transaction, images: Searched[]): Promise<void> {
+  const texts = images.map(({ id, title, specimen, notes }) => [
+    id,
+    searchText(title, specimen, notes),
+  ]);
+  await tx.run(
+    ...sql`INSERT OR REPLACE INTO image_text (seq, words)
+      SELECT seq, given.value ->> 1
+      FROM json_each(${JSON.stringify(texts)}) given CROSS JOIN images ON images.id = given.value ->> 0`,
+  );
+}
+
+/** The places of those images that are not deleted. */
+export function placesOf(db: Reader, ids: string[]): Promise<number[]> {
+  return readValues(
+    db,
+    sql`SELECT seq AS value FROM (SELECT seq FROM images WHERE id IN ${listOf(ids)})
+      WHERE seq NOT IN (SELECT seq FROM images WHERE deleted_at IS NOT NULL)`,
+  );
+}
+
+export function idsAt(db: Reader, places: number[]): Promise<string[]> {
+  return readValues(
+    db,
+    sql`SELECT images.id AS value
+      FROM json_each(${JSON.stringify(places)}) wanted CROSS JOIN images ON seq = wanted.value`,
+  );
+}
+
+/** Gives the stamp for a change, from the latest stamp that it replaces. */
+export type Stamper = (replaced: Stamp | undefined) => Stamp;
+
+/** Sets and stamps a field wherever it differs. Resolves to the places that changed. */
+export async function setField(
+  tx: Transaction,
+  places: number[],
+  field: ImageField,
+  value: SqlValue,
+  stampAfter: Stamper,
+): Promise<number[]> {
+  const column = raw(FIELD_COLUMNS[field]);
+  const path = `$.${field}`;
+  const [found] = await tx.all<{ places: string; latest: Stamp | null }>(
+    ...sql`SELECT json_group_array(seq) AS places, max(stamps ->> ${path}) AS latest
+      FROM images WHERE seq IN ${listOf(places)} AND ${column} IS NOT ${value}`,
+  );
+  const changed = JSON.parse(found.places) as number[];
+  if (changed.length === 0) return changed;
+
+  const stamp = stampAfter(found.latest ?? undefined);
+  const sorted = field === "title" || field === "specimen";
+  const assignments = [
+    sql`${column} = ${value}`,
+    sql`stamps = json_set(stamps, ${path}, ${stamp})`,
+    sql`updated_at = max(updated_at, ${stamp})`,
+  ];
+  if (sorted) assignments.push(sql`${raw(`${field}_key`)} = ${sortKey(String(value))}`);
+  // The server names the editor. Until it does, the name on record would be the wrong one.
+  if (field === "notes") assignments.push(raw("notes_editor_name = NULL"));
+  const where = sql`WHERE seq IN ${listOf(changed)}`;
+  await tx.run(...sql`UPDATE images SET ${joined(assignments, ",")} ${where}`);
+  if (sorted || field === "notes") {
+    const edited = sql`SELECT id, title, specimen, notes FROM images ${where}`;
+    await storeImageText(tx, await tx.all<Searched>(...edited));
+  }
+  tx.touch("images");
+  return changed;
+}

@@ -1,0 +1,50 @@
+import type {
+  FieldStamps,
+  ImageFields,
+  LabelLink,
+  OriginalFacts,
+  Stamp,
+} from "../../contract/images";
+
+export type SyncState = "local" | "uploading" | "synced" | "failed";
+
+/** `remote` waits for the server's thumbnail; `undecodable` shows a labelled placeholder. */
+export type ThumbState = "due" | "made" | "undecodable" | "remote";
+
+export interface NamedLabel {
+  id: string;
+  name: string;
+}
+
+/** Where an image's files are on this device, relative to the app's folder. */
+export interface ImageFiles {
+  /** Null while the original is only on the server. */
+  originalPath: string | null;
+  thumbPath: string | null;
+  thumbState: ThumbState;
+}
+
+export interface ArchiveImage extends OriginalFacts, ImageFields, ImageFiles {
+  id: string;
+  categoryName: string | null;
+  tags: NamedLabel[];
+  collections: NamedLabel[];
+  notesEditorName: string | null;
+  syncState: SyncState;
+}
+
+/** All that people can change about an image, with the stamps by which it merges. */
+export interface StampedFields extends ImageFields {
+  stamps: FieldStamps;
+  links: LabelLink[];
+  notesEditorName: string | null;
+  updatedAt: Stamp;
+}
+
+export interface StoredImage extends ArchiveImage, StampedFields {
+  remoteKey: string | null;
+  /** Set while its deletion can still be undone. */
+  deletedAt: Stamp | null;
+}
+
+export type NewImage = { id: string } & OriginalFacts & ImageFiles & Partial<StampedFields>;

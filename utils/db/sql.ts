@@ -1,0 +1,35 @@
+// Statements built from parts. Every value is bound, never written into the text.
+import type { Reader, SqlValue } from "./database";
+
+/** A statement or a part of one. Spread it into a call: `db.all(...sql`…`)`. */
+export type Sql = [text: string, params: SqlValue[]];
+
+export function sql(texts: TemplateStringsArray, ...values: (SqlValue | Sql)[]): Sql {
+  const parts = values.map((value): Sql => (Array.isArray(value) ? value : ["?", [value]]));
+  return [
+    texts.reduce((text, next, index) => text + parts[index - 1][0] + next),
+    parts.flatMap(([, params]) => params),
+  ];
+}
+
+/** Names and keywords that the code itself chose. */
+export function raw(text: string): Sql {
+  return [text, []];
+}
+
+export function joined(parts: Sql[], separator: string): Sql {
+  return [parts.map(([text]) => text).join(separator), parts.flatMap(([, params]) => params)];
+}
+
+/** The right side of `IN`, for a list of any length in one parameter. */
+export function listOf(values: readonly SqlValue[]): Sql {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** The column named `value` of a query, fetched as one string: far quicker than a row for each. */
+export async function readValues<Value extends SqlValue>(db: Reader, query: Sql): Promise<Value[]> {
+  const [{ list }] = await db.all<{ list: string }>(
+    ...sql`SELECT json_group_array(value) AS list FROM (${query})`,
+  );
+  return JSON.parse(list) as Value[];
+}

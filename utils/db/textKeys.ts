@@ -1,0 +1,48 @@
+// The forms of a text that SQLite searches and sorts by. It folds only ASCII by itself.
+
+const PLAIN_ASCII = /^[ -~\n]*$/;
+
+/** Accents, Hebrew and Arabic vowel points, and what is invisible. Kana and Indic marks spell. */
+const IGNORED =
+  /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652\ufe00-\ufe0f]|[\u00ad\u200b-\u200f\u2060]/g;
+
+/** Letters that Unicode does not take apart, and signs that keyboards write in several ways. */
+const LOOKALIKES: [RegExp, string][] = [
+  [/Æ/g, "AE"],
+  [/Œ/g, "OE"],
+  [/Ø/g, "O"],
+  [/Ł/g, "L"],
+  [/[ĐÐ]/g, "D"],
+  [/×/g, "X"],
+  [/[‘’‚ʼ′]/g, "'"],
+  [/[“”„]/g, '"'],
+  [/[\u2010-\u2015\u2212]/g, "-"],
+  [/\u2044/g, "/"],
+  [/[\0-\x1f]/g, " "],
+];
+
+function fold(text: string): string {
+  if (PLAIN_ASCII.test(text)) return text.toUpperCase();
+  // Capitals, since they have one sigma and no ß. Composing again keeps Hangul syllables whole.
+  const bare = text.normalize("NFKD").replace(IGNORED, "").toLowerCase().toUpperCase();
+  return LOOKALIKES.reduce((all, [from, to]) => all.replace(from, to), bare).normalize("NFC");
+}
+
+/** A text's distinct words, without case or accents. */
+export function searchWords(text: string): string[] {
+  return [...new Set(fold(text).split(/\s+/))].filter(Boolean);
+}
+
+/** What a search looks in. No word holds a space, so none can match across two fields. */
+export function searchText(...fields: string[]): string {
+  return searchWords(fields.join(" ")).join(" ");
+}
+
+/** Sorts as people expect: "Slide 2" before "Slide 10", and blanks last. */
+export function sortKey(text: string): string {
+  const key = fold(text)
+    .trim()
+    .replace(/\s+/g, " ")
+    .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, "0") + digits);
+  return key === "" ? "1" : `0${key}`;
+}
