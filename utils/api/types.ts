@@ -1,4 +1,5 @@
-// Everything that the app asks of a server. Every call rejects with an ApiError.
+// Everything that the app asks of a server. What the server refuses or leaves unanswered rejects
+// with an ApiError.
 import type {
   Credentials,
   Preferences,
@@ -18,6 +19,8 @@ import type { LabelRecord, LabelSubmission } from "../../contract/labels";
 import type { LabsApi } from "./labsApi";
 
 export interface AccountApi {
+  /** Resolves if the server answers. Needs no token. */
+  ping(): Promise<void>;
   register(registration: Registration): Promise<SignedIn>;
   login(credentials: Credentials): Promise<SignedIn>;
   /** Revokes the token and the push token that came with it. */
@@ -33,6 +36,12 @@ export interface FilePiece {
   length: number;
 }
 
+export interface Transfer {
+  signal?: AbortSignal;
+  /** How much of the piece has left, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 export interface BackupApi {
   putImage(id: string, image: ImageSubmission): Promise<ImageRecord>;
   patchImage(id: string, edit: ImageEdit): Promise<ImageRecord>;
@@ -41,14 +50,9 @@ export interface BackupApi {
   deleteLabel(id: string): Promise<void>;
   changes(since: string | null): Promise<Changes>;
   uploadState(id: string): Promise<UploadState>;
-  upload(
-    id: string,
-    part: FilePart,
-    piece: FilePiece,
-    onProgress?: (sentBytes: number) => void,
-  ): Promise<UploadState>;
-  /** Writes the file to a stored path. The caller checks it before trusting it. */
-  download(id: string, part: FilePart, path: string): Promise<void>;
+  upload(id: string, part: FilePart, piece: FilePiece, transfer?: Transfer): Promise<UploadState>;
+  /** Writes the whole file to a stored path, or nothing. The caller checks it before trusting it. */
+  download(id: string, part: FilePart, path: string, signal?: AbortSignal): Promise<void>;
 }
 
 export type Api = AccountApi & BackupApi & LabsApi;

@@ -10,7 +10,7 @@ export interface Connection {
   onUnauthorized?: () => void;
 }
 
-export const ANSWER_TIMEOUT_MS = 30_000;
+const ANSWER_TIMEOUT_MS = 30_000;
 
 export function createClient(connection: Connection): AxiosInstance {
   const client = axios.create({
@@ -29,7 +29,7 @@ export function createClient(connection: Connection): AxiosInstance {
     ({ response }: AxiosError<{ message?: unknown } | null>) => {
       if (!response) throw new ApiError(null);
       const { status, data, headers } = response;
-      throw refusal(connection, status, data?.message, Number(headers["retry-after"]) || undefined);
+      throw refused(connection, status, data?.message, Number(headers["retry-after"]) || undefined);
     },
   );
   return client;
@@ -39,7 +39,7 @@ export function authorization({ token }: Connection): Record<string, string> {
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
-export function refusal(
+export function refused(
   { token, onUnauthorized }: Connection,
   status: number,
   message?: unknown,

@@ -1,0 +1,14 @@
+import { accountCalls } from "./http/accounts";
+import { backupCalls } from "./http/backup";
+import { createClient, type Connection } from "./http/client";
+import { labsCalls } from "./httpLabs";
+import type { Api } from "./types";
+
+export function createHttpApi(connection: Connection): Api {
+  const client = createClient(connection);
+  return {
+    ...accountCalls(client),
+    ...backupCalls(client, connection),
+    ...labsCalls(client, connection),
+  };
+}
