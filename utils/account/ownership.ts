@@ -1,0 +1,98 @@
+// Decides which archive a signed-in account gets, and which photos on this device join it.
+import type { Credentials } from "../../contract/accounts";
+import { measureImages } from "../db/totals";
+import { confirm } from "../device/confirm";
+import { newId } from "../device/ids";
+import { counted } from "../wording";
+import { withArchive } from "./handovers";
+import { registry, updateRegistry, type Handover, type KnownAccount } from "./registry";
+import { serverName } from "./serverAddress";
+import type { Identity } from "./session";
+import { makeVerifier, matchesVerifier } from "./verifier";
+import { betweenSessions } from "./workspace";
+
+interface Arrival {
+  identity: Identity;
+  credentials: Credentials;
+  backupOn: boolean;
+  /** An archive that the user had open without its server, and so has shown to be theirs. */
+  openId?: string;
+}
+
+/** The account whose last password this is, preferring one of this server. */
+export async function findByPassword(
+  serverUrl: string,
+  { email, password }: Credentials,
+): Promise<KnownAccount | undefined> {
+  const namesakes = registry.get().accounts.filter(({ user }) => user.email === email);
+  const here = namesakes.filter((known) => known.serverUrl === serverUrl);
+  for (const known of new Set([...here, ...namesakes])) {
+    if (await matchesVerifier(password, known.verifier)) return known;
+  }
+}
+
+/** Asks what needs asking, records the outcome in one step, and gives the archive's id. */
+export async function settleArchive(arrival: Arrival): Promise<string> {
+  const { identity, credentials, backupOn } = arrival;
+  const { own, former } = await recognise(arrival);
+  const { anonymousId } = registry.get();
+  const joining: string[] = [];
+  if (former && (await takesFormer(former, arrival))) joining.push(former.archiveId);
+  if (await askToAdd(anonymousId, "Saved on this device without an account.", backupOn))
+    joining.push(anonymousId);
+
+  const archiveId = own?.archiveId ?? joining[0] ?? newId();
+  const work: Handover[] = joining
+    .filter((id) => id !== archiveId)
+    .map((id) => ({ kind: "merge", archiveId: id, into: archiveId }));
+  if (!own) work.unshift({ kind: "claim", archiveId, backupOn });
+
+  const verifier = await makeVerifier(credentials.password);
+  const replaced = [archiveId, ...joining];
+  updateRegistry(({ accounts, handovers }) => ({
+    anonymousId: joining.includes(anonymousId) ? newId() : anonymousId,
+    accounts: [
+      { ...identity, archiveId, verifier },
+      ...accounts.filter((known) => !replaced.includes(known.archiveId)),
+    ],
+    handovers: [...handovers, ...work],
+  }));
+  return archiveId;
+}
+
+/**
+ * The account's own archive, and one that its user had under an earlier account. Any server can
+ * claim any id or e-mail, so away from an archive's own server only its password counts.
+ */
+async function recognise({
+  identity: { serverUrl, user },
+  credentials,
+  openId,
+}: Arrival): Promise<{ own?: KnownAccount; former?: KnownAccount }> {
+  const { accounts } = registry.get();
+  const own = accounts.find((known) => known.serverUrl === serverUrl && known.user.id === user.id);
+  const open = accounts.find(({ archiveId }) => archiveId === openId);
+  const proven = open ?? own ?? (await findByPassword(serverUrl, credentials));
+  return proven?.user.id === user.id ? { own: own ?? proven } : { own, former: proven };
+}
+
+async function takesFormer(former: KnownAccount, arrival: Arrival): Promise<boolean> {
+  const { serverUrl, user } = arrival.identity;
+  // The same e-mail under a new id means a reset server. Another e-mail there is another account.
+  if (former.serverUrl === serverUrl) return former.user.email === user.email;
+  const origin = `${former.user.email} on ${serverName(former.serverUrl)}`;
+  return askToAdd(former.archiveId, `Saved on this device by ${origin}.`, arrival.backupOn);
+}
+
+async function askToAdd(archiveId: string, origin: string, backupOn: boolean): Promise<boolean> {
+  const { count } = await betweenSessions(() =>
+    withArchive(archiveId, ({ db }) => measureImages(db)),
+  );
+  if (count === 0) return false;
+  return confirm({
+    title: `Add ${count === 1 ? "this photo" : `these ${counted(count, "photo")}`} to this account?`,
+    message: `${origin} What you add ${backupOn ? "is backed up to" : "moves to"} this account, and what you leave stays where it is.`,
+    yes: "Add",
+    no: "Leave",
+  });
+}

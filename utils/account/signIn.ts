@@ -1,0 +1,79 @@
+// The ways into an archive: no account, an account, or an account's last password alone.
+import type { Credentials, Registration, SignedIn } from "../../contract/accounts";
+import { hasStatus } from "../api/error";
+import { createHttpApi } from "../api/httpApi";
+import { confirm } from "../device/confirm";
+import { messageOf } from "../device/errorLog";
+import { showNotice } from "../device/notices";
+import { findByPassword, settleArchive } from "./ownership";
+import { registry } from "./registry";
+import { isExposed, lastServer, serverName } from "./serverAddress";
+import { offerAccount, session, signInPrompt } from "./session";
+
+export function startWithoutAccount(): void {
+  session.set({ archiveId: registry.get().anonymousId });
+}
+
+export async function createAccount(serverUrl: string, registration: Registration): Promise<void> {
+  if (!(await maySend(serverUrl))) return;
+  const signedIn = await createHttpApi({ serverUrl, token: null }).register(registration);
+  await enter(serverUrl, registration, signedIn);
+}
+
+export async function signIn(serverUrl: string, credentials: Credentials): Promise<void> {
+  if (!(await maySend(serverUrl))) return;
+  let signedIn: SignedIn;
+  try {
+    signedIn = await createHttpApi({ serverUrl, token: null }).login(credentials);
+  } catch (refusal) {
+    return unlock(serverUrl, credentials, refusal);
+  }
+  await enter(serverUrl, credentials, signedIn);
+}
+
+async function maySend(serverUrl: string): Promise<boolean> {
+  if (!isExposed(serverUrl)) return true;
+  return confirm({
+    title: "This connection is not encrypted",
+    message: `${serverUrl} does not use HTTPS, so others on the network could read your password and photos. Continue only on a network that you trust.`,
+    yes: "Continue anyway",
+    destructive: true,
+  });
+}
+
+async function enter(
+  serverUrl: string,
+  credentials: Credentials,
+  { token, user }: SignedIn,
+): Promise<void> {
+  const { id, displayName, email, backupOn } = user;
+  const identity = { serverUrl, user: { id, displayName, email } };
+  const openId = signInPrompt.get().resume?.archiveId;
+  const archiveId = await settleArchive({ identity, credentials, backupOn, openId });
+  lastServer.set(serverUrl);
+  session.set({ archiveId, identity, token });
+}
+
+/** Photos are never locked away because their server is gone, has moved or was reset. */
+async function unlock(
+  serverUrl: string,
+  credentials: Credentials,
+  refusal: unknown,
+): Promise<void> {
+  const reconnecting = signInPrompt.get().resume !== undefined;
+  const known = reconnecting ? undefined : await findByPassword(serverUrl, credentials);
+  if (!known) throw refusal;
+
+  session.set({
+    archiveId: known.archiveId,
+    identity: { serverUrl: known.serverUrl, user: known.user },
+  });
+  const cause = hasStatus(refusal, 401)
+    ? `${serverName(serverUrl)} no longer knows this password.`
+    : messageOf(refusal);
+  showNotice({
+    text: `Opened without the server. ${cause}`,
+    action: { label: "Reconnect", onPress: offerAccount },
+    durationMs: 12_000,
+  });
+}

@@ -1,0 +1,152 @@
+import { FormikProvider, useFormik } from "formik";
+import { useRef, useState, type ReactNode } from "react";
+import type { TextInput } from "react-native";
+import { YStack } from "tamagui";
+import { Button } from "../../components/Button";
+import { ErrorText } from "../../components/ErrorText";
+import { IconButton } from "../../components/IconButton";
+import { Section } from "../../components/Section";
+import { Segments } from "../../components/Segments";
+import { SwitchRow } from "../../components/SwitchRow";
+import { Text } from "../../components/Text";
+import { TextField } from "../../components/TextField";
+import { useAction } from "../../hooks/useAction";
+import { createForm, signInForm } from "../../utils/account/forms";
+import { lastServer } from "../../utils/account/serverAddress";
+import type { SignInPrompt } from "../../utils/account/session";
+import { createAccount, signIn } from "../../utils/account/signIn";
+
+const FORMS = [
+  { value: "signIn", label: "I have an account" },
+  { value: "create", label: "I'm new" },
+] as const;
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+
+export function AccountForm({ prompt }: { prompt: SignInPrompt }): ReactNode {
+  const { identity, reason, resume } = prompt;
+  const [form, setForm] = useState(prompt.form ?? "signIn");
+  const [passwordShown, setPasswordShown] = useState(false);
+  const emailInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const creating = form === "create";
+
+  const submit = useAction(
+    "Signing in",
+    async (values: object) => {
+      if (creating) {
+        const { serverUrl, ...registration } = createForm.cast(values, { stripUnknown: true });
+        await createAccount(serverUrl, registration);
+      } else {
+        const { serverUrl, ...credentials } = signInForm.cast(values, { stripUnknown: true });
+        await signIn(serverUrl, credentials);
+      }
+    },
+    { inline: true },
+  );
+  const formik = useFormik({
+    initialValues: {
+      displayName: identity?.user.displayName ?? "",
+      email: identity?.user.email ?? "",
+      password: "",
+      serverUrl: identity?.serverUrl ?? lastServer.get(),
+      backupOn: false,
+    },
+    validationSchema: creating ? createForm : signInForm,
+    onSubmit: (values) => submit.run(values),
+  });
+  const send = (): void => void formik.submitForm();
+
+  return (
+    <FormikProvider value={formik}>
+      <YStack gap="$3">
+        {(reason || resume) && (
+          <Text
+            kind="small"
+            role="alert"
+            padding="$3"
+            borderRadius="$card"
+            color="$blueText"
+            backgroundColor="$blueFill"
+          >
+            {reason ??
+              "Sign in to reconnect. If your server has moved or was reset, give its new address or create your account again: your archive comes with you."}
+          </Text>
+        )}
+        <Segments
+          options={FORMS}
+          value={form}
+          onChange={(next) => {
+            setForm(next);
+            void formik.setTouched({}, false);
+          }}
+        />
+        {creating && (
+          <TextField
+            name="displayName"
+            label="Name"
+            placeholder="As others in your labs will see it"
+            autoComplete="name"
+            enterKeyHint="next"
+            onSubmitEditing={() => emailInput.current?.focus()}
+          />
+        )}
+        <TextField
+          {...VERBATIM}
+          ref={emailInput}
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          autoComplete="email"
+          enterKeyHint="next"
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <TextField
+          {...VERBATIM}
+          ref={passwordInput}
+          name="password"
+          label="Password"
+          placeholder={creating ? "At least 8 characters" : undefined}
+          secureTextEntry={!passwordShown}
+          autoComplete={creating ? "new-password" : "current-password"}
+          enterKeyHint="go"
+          onSubmitEditing={send}
+          after={
+            <IconButton
+              icon={passwordShown ? "eye-off-outline" : "eye-outline"}
+              label={passwordShown ? "Hide what is typed" : "Show what is typed"}
+              onPress={() => setPasswordShown(!passwordShown)}
+            />
+          }
+        />
+        <TextField
+          {...VERBATIM}
+          name="serverUrl"
+          label="Server"
+          placeholder="Your school's or group's address"
+          inputMode="url"
+          autoComplete="off"
+          enterKeyHint="go"
+          onSubmitEditing={send}
+        />
+        {creating && (
+          <Section>
+            <SwitchRow
+              title="Back up my archive"
+              subtitle="Keeps a copy of every photo on this server"
+              on={formik.values.backupOn}
+              onChange={(on) => void formik.setFieldValue("backupOn", on)}
+            />
+          </Section>
+        )}
+        <ErrorText message={submit.error} />
+        <Button label={creating ? "Create account" : "Sign in"} busy={submit.busy} onPress={send} />
+        {submit.error && !creating && (
+          <Text kind="caption" textAlign="center">
+            Forgotten your password? Whoever runs your server can set a new one.
+          </Text>
+        )}
+      </YStack>
+    </FormikProvider>
+  );
+}
