@@ -1,6 +1,7 @@
 // Setting one field on any number of images, and keeping their search text and sort keys right.
 import type { ImageField, ImageFields, Stamp } from "../../contract/images";
 import type { Reader, SqlValue, Transaction } from "./database";
+import { HIDDEN } from "./matching";
 import { joined, listOf, raw, readValues, sql } from "./sql";
 import { searchText, sortKey } from "./textKeys";
 
@@ -32,8 +33,7 @@ export async function storeImageText(tx: Transaction, images: Searched[]): Promi
 export function placesOf(db: Reader, ids: string[]): Promise<number[]> {
   return readValues(
     db,
-    sql`SELECT seq AS value FROM (SELECT seq FROM images WHERE id IN ${listOf(ids)})
-      WHERE seq NOT IN (SELECT seq FROM images WHERE deleted_at IS NOT NULL)`,
+    sql`SELECT seq AS value FROM images WHERE id IN ${listOf(ids)} AND seq NOT IN ${HIDDEN}`,
   );
 }
 

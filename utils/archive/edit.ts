@@ -1,0 +1,67 @@
+// Editing any number of images in one transaction. Only what differs is stamped and queued.
+import { imageFieldSchemas } from "../../contract/imageSchemas";
+import { IMAGE_FIELDS, type ImageFields } from "../../contract/images";
+import { nextStamp } from "../../contract/merge";
+import type { Transaction } from "../db/database";
+import { idsAt, placesOf, setField, type Stamper } from "../db/imageFields";
+import { findLabel, followLabel } from "../db/labels";
+import { setLinked } from "../db/links";
+import { queueImages } from "../sync/queue";
+import type { Archive } from "./archive";
+import { findOrCreateTag, requireLabel, tidyLabelName } from "./labels";
+
+export interface ImageChange extends Partial<ImageFields> {
+  /** Names. A tag that does not exist yet is created. */
+  addTags?: string[];
+  removeTags?: string[];
+  /** Ids. */
+  addCollections?: string[];
+  removeCollections?: string[];
+}
+
+/** Whether each label is to be linked. Adding wins over removing. */
+async function linksOf(tx: Transaction, change: ImageChange): Promise<Map<string, boolean>> {
+  const links = new Map<string, boolean>();
+  for (const name of change.removeTags ?? []) {
+    const tag = await findLabel(tx, "tag", tidyLabelName("tag", name));
+    if (tag) links.set(tag.id, false);
+  }
+  for (const id of change.removeCollections ?? []) {
+    const collection = await followLabel(tx, id);
+    if (collection) links.set(collection.id, false);
+  }
+  for (const name of change.addTags ?? []) links.set(await findOrCreateTag(tx, name), true);
+  for (const id of change.addCollections ?? []) {
+    links.set((await requireLabel(tx, "collection", id)).id, true);
+  }
+  return links;
+}
+
+export function editImages({ db }: Archive, ids: string[], change: ImageChange): Promise<void> {
+  const stampAfter: Stamper = (replaced) => nextStamp(Date.now(), replaced);
+  return db.write(async (tx) => {
+    const places = await placesOf(tx, ids);
+    if (places.length === 0) return;
+    const changed = new Set<number>();
+    const note = (some: number[]): void => some.forEach((place) => changed.add(place));
+
+    const { categoryId } = change;
+    const fields = {
+      ...change,
+      categoryId: categoryId && (await requireLabel(tx, "category", categoryId)).id,
+    };
+    for (const field of IMAGE_FIELDS) {
+      const value = fields[field];
+      if (value === undefined) continue;
+      imageFieldSchemas[field].validateSync(value);
+      note(await setField(tx, places, field, value, stampAfter));
+    }
+    for (const [labelId, linked] of await linksOf(tx, change)) {
+      note(await setLinked(tx, places, labelId, linked, stampAfter));
+    }
+
+    if (changed.size === 0) return;
+    const changedIds = changed.size === ids.length ? ids : await idsAt(tx, [...changed]);
+    await queueImages(tx, "update", changedIds);
+  });
+}

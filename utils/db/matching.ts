@@ -1,0 +1,87 @@
+// Which images a query matches. The archive is read a stretch at a time, so that a page stops as
+// soon as it is full, other reads and writes get their turn, and an outdated search can be dropped.
+import type { ArchiveQuery } from "./archiveQuery";
+import type { Reader } from "./database";
+import { placesOfDay } from "./dateOrder";
+import { joined, raw, sql, type Sql } from "./sql";
+import { searchWords } from "./textKeys";
+
+export type Span = [first: number, last: number];
+
+/** A condition that keeps a column of places to the part of the archive being read. */
+export type Scope = (column: Sql) => Sql;
+
+const FIRST_STRETCH = 256;
+const LONGEST_STRETCH = 16_384;
+
+export const HIDDEN = raw("(SELECT seq FROM images WHERE deleted_at IS NOT NULL)");
+export const SHOWN = raw("images INDEXED BY images_shown WHERE deleted_at IS NULL");
+
+export function spanOf({ from, to }: ArchiveQuery): Span {
+  return [
+    from ? placesOfDay(from)[0] : Number.MIN_SAFE_INTEGER,
+    to ? placesOfDay(to)[1] : Number.MAX_SAFE_INTEGER,
+  ];
+}
+
+export function within([first, last]: Span): Scope {
+  return (column) => sql`${column} BETWEEN ${first} AND ${last}`;
+}
+
+/** Selects as `value` the places in scope that match the words and filters. Dates are a scope. */
+export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
+  const { text, categoryId, labId, magnification, collectionId, tagIds = [] } = query;
+  const labelled = (label: Sql): Sql => sql`seq IN (
+    SELECT image_seq FROM image_labels INDEXED BY image_labels_by_label
+    WHERE label_id ${label} AND linked = 1 AND ${scope(raw("image_seq"))})`;
+
+  const columns = Object.entries({ category_id: categoryId, lab_id: labId, magnification });
+  const links = (collectionId ? [collectionId, ...tagIds] : tagIds).map((id) =>
+    labelled(sql`= ${id}`),
+  );
+  const filters = [
+    ...columns.flatMap(([name, value]) => (value === undefined ? [] : [sql`${raw(name)} IS ${value}`])),
+    ...links,
+  ];
+  // Links are in scope already, and SQLite then looks up only those.
+  const conditions = links.length > 0 ? filters : [scope(raw("seq")), ...filters];
+  const filtered = sql`SELECT seq AS value FROM ${SHOWN} AND ${joined(conditions, " AND ")}`;
+
+  // Tag names are matched where they are stored, so renaming one rewrites no image's text.
+  const words = searchWords(text).map(
+    (word) => sql`(instr(words, ${word}) OR ${labelled(sql`IN (
+      SELECT id FROM labels WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${word}))`)})`,
+  );
+  if (words.length === 0) return filtered;
+  const found = sql`SELECT seq AS value FROM image_text WHERE ${joined(words, " AND ")}`;
+  return filters.length > 0
+    ? sql`${found} AND seq IN (${filtered})`
+    : sql`${found} AND ${scope(raw("seq"))} AND seq NOT IN ${HIDDEN}`;
+}
+
+interface Scan {
+  span: Span;
+  descending?: boolean;
+  signal?: AbortSignal;
+}
+
+/** Hands `read` the matches of each stretch in turn, until it answers false. */
+export async function scanMatches(
+  db: Reader,
+  query: ArchiveQuery,
+  { span, descending, signal }: Scan,
+  read: (matches: Sql) => Promise<boolean>,
+): Promise<void> {
+  let [first, last] = span;
+  for (let length = FIRST_STRETCH; first <= last; length = Math.min(4 * length, LONGEST_STRETCH)) {
+    if (signal?.aborted) throw new Error("The search was replaced by a later one.");
+    const [edge] = await db.all<{ seq: number }>(
+      ...sql`SELECT seq FROM ${SHOWN} AND seq BETWEEN ${first} AND ${last}
+        ORDER BY seq ${raw(descending ? "DESC" : "ASC")} LIMIT 1 OFFSET ${length - 1}`,
+    );
+    const stretch: Span = descending ? [edge?.seq ?? first, last] : [first, edge?.seq ?? last];
+    if (!(await read(selectMatches(query, within(stretch))))) return;
+    if (descending) last = stretch[0] - 1;
+    else first = stretch[1] + 1;
+  }
+}

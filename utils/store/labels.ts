@@ -1,0 +1,17 @@
+import type { LabelKind } from "../../contract/labels";
+import { summariseLabels, type LabelSummary } from "../db/summaries";
+import { queries } from "./queries";
+
+export type { LabelSummary };
+
+export const { useLabelsQuery } = queries.injectEndpoints({
+  endpoints: (build) => ({
+    labels: build.query<LabelSummary[], LabelKind>({
+      query:
+        (kind) =>
+        ({ archive }) =>
+          summariseLabels(archive.db, kind),
+      providesTags: ["labels", "images", "files"],
+    }),
+  }),
+});
