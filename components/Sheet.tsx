@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XStack, YStack } from "tamagui";
 import { COLUMN_WIDTH } from "../constants/layout";
+import { useFocusedFieldInView } from "../hooks/useFocusedFieldInView";
 import { usePalette } from "../hooks/usePalette";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -22,6 +23,7 @@ export function Sheet(props: PropsWithChildren<Props>): ReactNode {
   const { title, onClose, footer, list, children } = props;
   const insets = useSafeAreaInsets();
   const { scrim } = usePalette();
+  const { scrollProps, content } = useFocusedFieldInView();
   return (
     <Modal
       transparent
@@ -64,10 +66,14 @@ export function Sheet(props: PropsWithChildren<Props>): ReactNode {
           {list ? (
             <YStack flex={1}>{children}</YStack>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-              <YStack padding="$4" paddingTop="$2" gap="$3">
+            <ScrollView
+              {...scrollProps}
+              keyboardShouldPersistTaps="handled"
+              style={{ flexGrow: 0 }}
+            >
+              <View ref={content} style={{ padding: 16, paddingTop: 8, gap: 12 }}>
                 {children}
-              </YStack>
+              </View>
             </ScrollView>
           )}
           {footer && (
