@@ -40,7 +40,7 @@ export function authorization({ token }: Connection): Record<string, string> {
 }
 
 export function refused(
-  { token, onUnauthorized }: Connection,
+  { token, onUnauthorized }: Omit<Connection, "serverUrl">,
   status: number,
   message?: unknown,
   retryAfter?: number,
