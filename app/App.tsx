@@ -7,6 +7,7 @@ import { DialogHost } from "../components/DialogHost";
 import { Notices } from "../components/Notices";
 import { useObservable } from "../hooks/useObservable";
 import { session } from "../utils/account/session";
+import { keepDeviceTidy } from "../utils/account/upkeep";
 import { storageAccess } from "../utils/device/storageAccess";
 import { SignInScreen } from "../views/account/SignInScreen";
 import { StorageBlockedScreen } from "../views/start/StorageBlockedScreen";
@@ -41,6 +42,7 @@ export function App(): ReactNode {
 function CurrentSession(): ReactNode {
   const access = useObservable(storageAccess);
   const current = useObservable(session);
+  useEffect(() => (access === "held" ? keepDeviceTidy() : undefined), [access]);
   if (access === "asking") return null;
   if (access !== "held") return <StorageBlockedScreen reason={access} />;
   if (current === null) return <SignInScreen />;

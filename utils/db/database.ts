@@ -32,9 +32,12 @@ export interface Database extends Reader {
 export async function openDatabase(name: string): Promise<Database> {
   const connection = await openDatabaseAsync(name);
   try {
+    // The cache grows only as it is used, up to the search text of 100,000 images.
     // Exclusive locking lets a browser, which has no shared memory for SQLite, use the WAL too.
     // On iOS only fullfsync reaches the flash.
     await connection.execAsync(`
+      PRAGMA page_size = 16384;
+      PRAGMA cache_size = -65536;
       PRAGMA locking_mode = EXCLUSIVE;
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;

@@ -4,13 +4,13 @@ import type { Workspace } from "../account/workspace";
 import { TOPICS } from "../db/database";
 import { logError, messageOf } from "../device/errorLog";
 
-type Read = (workspace: Workspace) => Promise<unknown>;
+type Read = (workspace: Workspace, signal: AbortSignal) => Promise<unknown>;
 
 const readWorkspace: BaseQueryFn<Read, unknown, { message: string }> = async (read, api) => {
   try {
-    return { data: await read(api.extra as Workspace) };
+    return { data: await read(api.extra as Workspace, api.signal) };
   } catch (error) {
-    logError(`Reading ${api.endpoint}`, error);
+    if (!api.signal.aborted) logError(`Reading ${api.endpoint}`, error);
     return { error: { message: messageOf(error) } };
   }
 };
