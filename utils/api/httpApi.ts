@@ -1,7 +1,7 @@
 import { accountCalls } from "./http/accounts";
 import { backupCalls } from "./http/backup";
 import { createClient, type Connection } from "./http/client";
-import { labsCalls } from "./httpLabs";
+import { labsCalls } from "./http/labs";
 import type { Api } from "./types";
 
 export function createHttpApi(connection: Connection): Api {

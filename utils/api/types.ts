@@ -25,6 +25,7 @@ export interface AccountApi {
   login(credentials: Credentials): Promise<SignedIn>;
   /** Revokes the token and the push token that came with it. */
   logout(): Promise<void>;
+  account(): Promise<User>;
   setPreferences(preferences: Partial<Preferences>): Promise<User>;
   deleteAccount(): Promise<void>;
 }

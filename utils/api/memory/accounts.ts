@@ -44,6 +44,8 @@ export function accountCalls(state: MemoryState, caller: Caller, token: string |
       if (token !== null) state.tokens.delete(token);
     },
 
+    account: async () => caller(),
+
     async setPreferences(body) {
       const user = { ...caller(), ...parse(preferencesSchema, body) };
       const account = state.users.get(user.id);

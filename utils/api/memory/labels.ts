@@ -6,7 +6,11 @@ import { parse, refusal } from "../../../contract/refusals";
 import type { BackupApi } from "../types";
 import type { Caller, MemoryState } from "./state";
 
-export function labelOf(state: MemoryState, ownerId: string | null, id: string): LabelRecord | undefined {
+export function labelOf(
+  state: MemoryState,
+  ownerId: string | null,
+  id: string,
+): LabelRecord | undefined {
   return state.labels.get(`${ownerId}/${id}`)?.record;
 }
 

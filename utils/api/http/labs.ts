@@ -1,6 +1,6 @@
 import type { AxiosInstance, Method } from "axios";
-import type { LiveMessage } from "../../contract/labs";
-import type { LabsApi } from "./labsApi";
+import type { LiveMessage } from "../../../contract/labs";
+import type { LabsApi } from "../labsApi";
 
 export function labsCalls(
   client: AxiosInstance,
