@@ -1,0 +1,71 @@
+import { useField } from "formik";
+import { useMemo, type ReactNode } from "react";
+import { XStack, YStack } from "tamagui";
+import { tagsError, tagsOf, type TagsValue } from "../../utils/archive/detailsForm";
+import { parseTags } from "../../utils/archive/typed";
+import { searchText } from "../../utils/db/textKeys";
+import { useLabelsQuery } from "../../utils/store/labels";
+import { Chip } from "../Chip";
+import { Field } from "../Field";
+import { Input } from "../Input";
+import { Suggestions } from "./Suggestions";
+
+/** Its value is a TagsValue. Read it with `tagsOf`, which counts what is still in the box. */
+export function TagsField({ name = "tags" }: { name?: string }): ReactNode {
+  const [{ value }, , { setValue }] = useField<TagsValue>(name);
+  const { entered, typed } = value;
+  const error = tagsError(typed);
+  const { data: known } = useLabelsQuery("tag");
+  const mostUsed = useMemo(() => [...(known ?? [])].sort((a, b) => b.count - a.count), [known]);
+
+  const finished = parseTags(typed);
+  const unfinished = searchText(finished.pop() ?? "");
+  const suggested = mostUsed
+    .map((tag) => tag.name)
+    .filter((tag) => !entered.includes(tag) && searchText(tag).includes(unfinished));
+
+  function enter(text: string): void {
+    const next = { entered, typed: text };
+    void setValue(tagsError(text) ? next : { entered: tagsOf(next), typed: "" });
+  }
+
+  return (
+    <YStack>
+      <Field label="Tags" error={error}>
+        <Input
+          label="Tags"
+          placeholder="Type one, then Enter"
+          autoCapitalize="none"
+          autoCorrect={false}
+          // Browsers know only the older of these two.
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          value={typed}
+          invalid={error !== undefined}
+          onChangeText={(text) =>
+            text.endsWith(",") ? enter(text) : void setValue({ entered, typed: text })
+          }
+          onSubmitEditing={() => enter(typed)}
+        />
+      </Field>
+      <XStack columnGap={6} flexWrap="wrap">
+        {entered.map((tag) => (
+          <Chip
+            key={tag}
+            label={tag}
+            aria-label={`Remove ${tag}`}
+            tone="peach"
+            endIcon="close"
+            onPress={() => void setValue({ entered: entered.filter((t) => t !== tag), typed })}
+          />
+        ))}
+      </XStack>
+      <Suggestions
+        names={suggested}
+        icon="add"
+        verb="Add"
+        onPick={(tag) => void setValue({ entered: [...entered, tag], typed: finished.join(", ") })}
+      />
+    </YStack>
+  );
+}

@@ -1,0 +1,73 @@
+// An image's details as a form holds them, their rules, and the values that they stand for.
+import * as yup from "yup";
+import type { ImageFields } from "../../contract/images";
+import { imageFieldSchemas } from "../../contract/imageSchemas";
+import { labelNameSchema } from "../../contract/labelSchemas";
+import { parseMagnification, parseTags } from "./typed";
+
+/** Text still in the box counts as much as the tags already entered. */
+export interface TagsValue {
+  entered: string[];
+  typed: string;
+}
+
+export interface DetailsForm {
+  title: string;
+  specimen: string;
+  magnification: string;
+  categoryId: string | null;
+  tags: TagsValue;
+}
+
+export type Details = Pick<ImageFields, Exclude<keyof DetailsForm, "tags">> & { tags: string[] };
+
+export const BLANK_DETAILS: DetailsForm = {
+  title: "",
+  specimen: "",
+  magnification: "",
+  categoryId: null,
+  tags: { entered: [], typed: "" },
+};
+
+export function tagsOf({ entered, typed }: TagsValue): string[] {
+  return parseTags(typed, entered);
+}
+
+const tagNames = yup.array(labelNameSchema("tag"));
+
+/** Why this text cannot become tags, if it cannot. */
+export function tagsError(typed: string): string | undefined {
+  try {
+    tagNames.validateSync(parseTags(typed));
+  } catch (error) {
+    return (error as yup.ValidationError).message;
+  }
+}
+
+// Formik hands blank text to a schema as undefined.
+export const tagsSchema = yup.object({ typed: yup.string() }).test(({ typed = "" }, context) => {
+  const message = tagsError(typed);
+  return message === undefined || context.createError({ message });
+});
+
+export const detailsSchema = yup.object({
+  title: imageFieldSchemas.title,
+  specimen: imageFieldSchemas.specimen,
+  magnification: yup
+    .string()
+    .test("whole", "Magnification must be a whole number, such as 40x or 400", (text = "") =>
+      imageFieldSchemas.magnification.isValidSync(parseMagnification(text)),
+    ),
+  tags: tagsSchema,
+});
+
+/** Of a form that has passed `detailsSchema`. */
+export function readDetails(form: DetailsForm): Details {
+  return {
+    title: form.title.trim(),
+    specimen: form.specimen.trim(),
+    magnification: parseMagnification(form.magnification),
+    categoryId: form.categoryId,
+    tags: tagsOf(form.tags),
+  };
+}
