@@ -5,7 +5,13 @@ const globals = require("globals");
 // A folder may import only the folders after it.
 const LAYERS = ["app", "views", "components", "hooks", "utils", "constants", "contract"];
 const FEATURES = ["account", "archive", "export", "labs", "sync"].map((name) => `utils/${name}`);
-const UTILS_LAYERS = [["utils/store"], FEATURES, ["utils/api", "utils/db"], ["utils/device"]];
+const UTILS_LAYERS = [
+  ["utils/store"],
+  FEATURES,
+  ["utils/api", "utils/db"],
+  ["utils/device"],
+  ["utils/formats"],
+];
 
 const upwards = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));

@@ -12,8 +12,6 @@ const ESM_PACKAGES = [
   "p-limit",
   "yocto-queue",
   "@noble",
-  "fast-png",
-  "iobuffer",
   "env-paths",
   "is-safe-filename",
 ];

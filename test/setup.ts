@@ -5,6 +5,7 @@ import { configure } from "@testing-library/react-native";
 import fc from "fast-check";
 import "react-native-gesture-handler/jestSetup";
 import "./deviceFolder";
+import "./xhr";
 
 const folder = path.join(__dirname, "standins");
 for (const file of fs.readdirSync(folder, { recursive: true, encoding: "utf8" })) {

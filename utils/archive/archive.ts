@@ -1,4 +1,4 @@
-import { openDatabase, type Database } from "../db/database";
+import { deleteDatabase, openDatabase, type Database } from "../db/database";
 
 /** One person's images on this device. Each account has its own, and so has whoever has none. */
 export interface Archive {
@@ -7,6 +7,13 @@ export interface Archive {
   db: Database;
 }
 
+const databaseName = (id: string): string => `${id}.db`;
+
 export async function openArchive(id: string): Promise<Archive> {
-  return { id, db: await openDatabase(`${id}.db`) };
+  return { id, db: await openDatabase(databaseName(id)) };
+}
+
+/** Deletes a closed archive's database. Its files stay. */
+export function forgetArchive(id: string): Promise<void> {
+  return deleteDatabase(databaseName(id));
 }

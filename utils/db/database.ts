@@ -5,6 +5,8 @@ import { migrate } from "./migrate";
 import { MIGRATIONS } from "./migrations";
 import { transact } from "./transact";
 
+export { deleteDatabaseAsync as deleteDatabase } from "expo-sqlite";
+
 export type SqlValue = string | number | null;
 
 export const TOPICS = ["images", "files", "labels", "queue", "labs", "comments"] as const;
