@@ -1,6 +1,7 @@
 // The mirrored list of labs and their members.
 import type { Lab, Member } from "../../contract/labs";
 import type { Reader, Transaction } from "./database";
+import { listOf, readValues, sql } from "./sql";
 
 interface LabRow {
   record: string;
@@ -38,13 +39,22 @@ export async function saveLab(tx: Transaction, lab: Lab): Promise<void> {
   if (changes > 0) tx.touch("labs");
 }
 
-/** Drops these labs with their feeds and comments. The user's own images are not in the mirror. */
-export async function dropLabs(tx: Transaction, ids: string[]): Promise<void> {
-  const { changes } = await tx.run(
-    "DELETE FROM labs WHERE id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(ids)],
+/** Drops the lab's feed, comments and downloaded files too. The user's own images stay. */
+export async function dropLab(tx: Transaction, id: string): Promise<void> {
+  await tx.run("DELETE FROM labs WHERE id = ?", [id]);
+  tx.touch("labs", "comments", "files");
+}
+
+/** Makes these the user's labs. Resolves to whether any other had to be dropped. */
+export async function replaceLabs(tx: Transaction, labs: Lab[]): Promise<boolean> {
+  const kept = listOf(labs.map(({ id }) => id));
+  const lost = await readValues<string>(
+    tx,
+    sql`SELECT id AS value FROM labs WHERE id NOT IN ${kept}`,
   );
-  if (changes > 0) tx.touch("labs", "comments");
+  for (const id of lost) await dropLab(tx, id);
+  for (const lab of labs) await saveLab(tx, lab);
+  return lost.length > 0;
 }
 
 export async function saveMembers(
@@ -52,6 +62,38 @@ export async function saveMembers(
   labId: string,
   members: Member[],
 ): Promise<void> {
-  await tx.run("UPDATE labs SET members = ? WHERE id = ?", [JSON.stringify(members), labId]);
+  const list = JSON.stringify(members);
+  const { changes } = await tx.run(
+    ...sql`UPDATE labs SET members = ${list} WHERE id = ${labId} AND members <> ${list}`,
+  );
+  if (changes > 0) tx.touch("labs");
+}
+
+export async function markReadHere(tx: Transaction, labId: string): Promise<void> {
+  await tx.run("UPDATE labs SET read_here = record ->> 'unreadCount' WHERE id = ?", [labId]);
+  tx.touch("labs");
+}
+
+/** The labs in which all that the server counts as unread has been read here. */
+export function labsReadHere(db: Reader): Promise<string[]> {
+  return readValues(
+    db,
+    sql`SELECT id AS value FROM labs WHERE read_here > 0 AND read_here = record ->> 'unreadCount'`,
+  );
+}
+
+export async function markReadOnServer(tx: Transaction, labId: string): Promise<void> {
+  await tx.run(
+    "UPDATE labs SET read_here = 0, record = json_set(record, '$.unreadCount', 0) WHERE id = ?",
+    [labId],
+  );
+}
+
+export async function readNotificationsOn(db: Reader): Promise<boolean> {
+  return (await db.first("SELECT 1 FROM lab_settings WHERE notifications_on")) !== null;
+}
+
+export async function writeNotificationsOn(tx: Transaction, on: boolean): Promise<void> {
+  await tx.run("UPDATE lab_settings SET notifications_on = ?", [Number(on)]);
   tx.touch("labs");
 }

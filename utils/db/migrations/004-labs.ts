@@ -10,15 +10,23 @@ CREATE TABLE labs (
   read_here INTEGER NOT NULL DEFAULT 0
 );
 
+-- Each feed has its own cursor, so an image that moves can be in two of them for a moment.
 CREATE TABLE lab_images (
-  id TEXT PRIMARY KEY,
+  id TEXT NOT NULL,
   lab_id TEXT NOT NULL REFERENCES labs (id) ON DELETE CASCADE,
   posted_at TEXT NOT NULL,
   thumb_path TEXT,
   original_path TEXT,
-  record TEXT NOT NULL
+  record TEXT NOT NULL,
+  PRIMARY KEY (id, lab_id)
 );
 CREATE INDEX lab_images_by_time ON lab_images (lab_id, posted_at, id);
+
+CREATE TRIGGER lab_images_discard_files AFTER DELETE ON lab_images
+BEGIN
+  INSERT OR IGNORE INTO discarded_files SELECT OLD.thumb_path WHERE OLD.thumb_path IS NOT NULL;
+  INSERT OR IGNORE INTO discarded_files SELECT OLD.original_path WHERE OLD.original_path IS NOT NULL;
+END;
 
 CREATE TABLE lab_comments (
   id TEXT PRIMARY KEY,
@@ -29,13 +37,11 @@ CREATE TABLE lab_comments (
 );
 CREATE INDEX lab_comments_by_image ON lab_comments (lab_id, image_id, created_at, id);
 
--- Files still to remove. They are listed in the transaction that drops their image, so that none
--- outlives a crash.
-CREATE TABLE lab_litter (path TEXT PRIMARY KEY) WITHOUT ROWID;
+CREATE INDEX images_by_lab ON images (lab_id) WHERE lab_id IS NOT NULL AND deleted_at IS NULL;
 
-CREATE TRIGGER lab_images_leave_litter AFTER DELETE ON lab_images
-BEGIN
-  INSERT OR IGNORE INTO lab_litter SELECT old.thumb_path WHERE old.thumb_path IS NOT NULL;
-  INSERT OR IGNORE INTO lab_litter SELECT old.original_path WHERE old.original_path IS NOT NULL;
-END;
+CREATE TABLE lab_settings (
+  only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
+  notifications_on INTEGER NOT NULL DEFAULT 1
+);
+INSERT INTO lab_settings (only_row) VALUES (1);
 `;

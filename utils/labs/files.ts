@@ -1,0 +1,75 @@
+// Other people's thumbnails and originals: fetched when first seen, and kept while they are in the lab.
+import pLimit from "p-limit";
+import { IMAGE_TYPES, type LabImage } from "../../contract/images";
+import { refusal } from "../../contract/refusals";
+import type { Workspace } from "../account/workspace";
+import { readLabImage } from "../db/labFeed";
+import { setLabFile } from "../db/labMirror";
+import { fileSize, hashFile, removeFile } from "../device/files";
+import { askServer } from "./actions";
+import { createLanes } from "./lanes";
+import { mirrorOf } from "./mirror";
+
+const inLane = createLanes();
+const fewAtOnce = pLimit(4);
+
+const stemOf = ({ archive }: Workspace, { id, labId }: LabImage): string =>
+  `${archive.id}/labs/${labId}-${id}`;
+
+async function keep(
+  { archive }: Workspace,
+  image: LabImage,
+  column: "thumb_path" | "original_path",
+  path: string,
+): Promise<void> {
+  if (await archive.db.write((tx) => setLabFile(tx, image, column, path))) return;
+  await removeFile(path);
+  throw refusal("imageNotFound");
+}
+
+/** Does nothing if the signal is aborted before its turn comes, as when a row has scrolled away. */
+export function fetchLabThumbnail(
+  workspace: Workspace,
+  id: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  return fewAtOnce(async () => {
+    if (signal?.aborted) return;
+    await inLane(`${workspace.archive.id} ${id} thumb`, async () => {
+      const image = await readLabImage(workspace.archive.db, id);
+      if (!image?.hasThumb || image.thumbPath) return;
+      const path = `${stemOf(workspace, image)}-thumb.jpg`;
+      await mirrorOf(workspace).api.download(id, "thumb", path);
+      await keep(workspace, image, "thumb_path", path);
+    });
+  });
+}
+
+function expectedHash({ ownerId, sha256, memberFile, remoteKey }: LabImage, me: string): string {
+  if (remoteKey === null) throw new Error("The full image has not reached the server yet.");
+  if (ownerId === me || memberFile.kind === "original") return sha256;
+  if (memberFile.kind === "none") throw refusal("originalWithheld");
+  return memberFile.sha256;
+}
+
+/** The path of the full image as members get it, downloaded and checked against its hash. */
+export async function ensureLabFile(workspace: Workspace, id: string): Promise<string> {
+  const image = await readLabImage(workspace.archive.db, id);
+  if (!image) throw refusal("imageNotFound");
+  const path = `${stemOf(workspace, image)}.${IMAGE_TYPES[image.mime].extension}`;
+
+  await inLane(path, async () => {
+    const known = (await readLabImage(workspace.archive.db, id))?.originalPath === path;
+    if (known && (await fileSize(path)) !== null) return;
+    const hash = expectedHash(image, mirrorOf(workspace).user.id);
+    await askServer(workspace, "Loading the full image", (api) =>
+      api.download(id, "original", path),
+    );
+    if ((await hashFile(path)) !== hash) {
+      await removeFile(path);
+      throw new Error("The image was damaged on its way here. Try again.");
+    }
+    await keep(workspace, image, "original_path", path);
+  });
+  return path;
+}

@@ -1,0 +1,73 @@
+// Follows the user's labs while the app is in front.
+import type { LabAlert } from "../../contract/alerts";
+import { hasStatus } from "../api/error";
+import { readLabs } from "../db/labs";
+import { logError, messageOf } from "../device/errorLog";
+import { alertFor } from "./alerts";
+import { stayConnected, type LabMessage, type LiveConnection } from "./connection";
+import type { Mirror, MirrorWatcher } from "./mirror";
+
+export interface FollowListener {
+  onAlert(alert: LabAlert): void;
+  /** Someone else may have changed one of the user's images: its notes, or its place in a lab. */
+  onOwnImageChanged(): void;
+}
+
+export function follow(mirror: Mirror, listener: FollowListener): LiveConnection {
+  /** What a lab's first read brings happened while the app was away, and was pushed then. */
+  const caughtUp = new Set<string>();
+  let lastFailure: string | undefined;
+
+  const watcher: MirrorWatcher = {
+    onLabLost: listener.onOwnImageChanged,
+    async onPage(labId, { images, removedImageIds, restarted }, arrivals) {
+      if (removedImageIds.length > 0 || images.some(({ ownerId }) => ownerId === mirror.user.id)) {
+        listener.onOwnImageChanged();
+      }
+      if (restarted) caughtUp.delete(labId);
+      const alert = caughtUp.has(labId) && (await alertFor(mirror, labId, arrivals));
+      if (alert) listener.onAlert(alert);
+    },
+  };
+
+  async function readFeed(labId: string): Promise<void> {
+    await mirror.refreshFeed(labId);
+    caughtUp.add(labId);
+  }
+
+  async function readLab(labId: string): Promise<void> {
+    await Promise.all([readFeed(labId), mirror.refreshMembers(labId)]);
+  }
+
+  async function everything(): Promise<void> {
+    await mirror.refreshLabs();
+    await Promise.all((await readLabs(mirror.db)).map(({ id }) => readLab(id)));
+  }
+
+  async function about({ type, labId }: LabMessage): Promise<void> {
+    if (type === "lab.changed") {
+      await mirror.refreshLabs();
+      await readLab(labId);
+    } else {
+      // The list holds the unread counts, which an edit leaves alone.
+      await Promise.all([readFeed(labId), type.endsWith(".updated") || mirror.refreshLabs()]);
+    }
+  }
+
+  function onFailure(error: unknown): void {
+    const stopped = !mirror.watchers.has(watcher);
+    if (stopped || hasStatus(error, null, 401) || messageOf(error) === lastFailure) return;
+    lastFailure = messageOf(error);
+    logError("Following labs", error);
+  }
+
+  mirror.watchers.add(watcher);
+  const connection = stayConnected(mirror.api, { everything, about, onFailure });
+  return {
+    ...connection,
+    stop() {
+      mirror.watchers.delete(watcher);
+      connection.stop();
+    },
+  };
+}

@@ -1,0 +1,65 @@
+// The account's notification setting, the system's permission, and this device's push token.
+import type { Workspace } from "../account/workspace";
+import { hasStatus } from "../api/error";
+import { readLabs, readNotificationsOn, writeNotificationsOn } from "../db/labs";
+import { logError } from "../device/errorLog";
+import { notifications } from "../device/notifications";
+import { setting } from "../device/settings";
+import { askServer } from "./actions";
+import { mirrorOf } from "./mirror";
+
+/** Android reports a question not yet asked as a refusal, so the app keeps its own note. */
+export const askedToNotify = setting("askedToNotify", false);
+
+/** Only someone in a lab, with notifications on, is ever made known to a push service. */
+async function wantsPush({ archive: { db } }: Workspace): Promise<boolean> {
+  return (await readNotificationsOn(db)) && (await readLabs(db)).length > 0;
+}
+
+async function register(workspace: Workspace): Promise<void> {
+  const device = (await wantsPush(workspace)) && (await notifications.device());
+  if (device) await mirrorOf(workspace).api.registerDevice(device);
+}
+
+/** Everything else works without push, and the next return to the app tries again. */
+function report(error: unknown): void {
+  if (!hasStatus(error, null, 401)) logError("Setting up notifications", error);
+}
+
+/** Takes the account's setting from the server, and gives it this device's present token. */
+export async function refreshPush(workspace: Workspace): Promise<void> {
+  const { api, db } = mirrorOf(workspace);
+  try {
+    const { notificationsOn } = await api.account();
+    await db.write((tx) => writeNotificationsOn(tx, notificationsOn));
+    await register(workspace);
+  } catch (error) {
+    report(error);
+  }
+}
+
+async function ask(): Promise<void> {
+  await notifications.ask();
+  askedToNotify.set(true);
+}
+
+/** On entering a lab, which is when notifications first have a use. Asks once. */
+export async function offerPush(workspace: Workspace): Promise<void> {
+  try {
+    if (!askedToNotify.get() && (await wantsPush(workspace))) await ask();
+    await register(workspace);
+  } catch (error) {
+    report(error);
+  }
+}
+
+export async function setNotificationsOn(workspace: Workspace, on: boolean): Promise<void> {
+  await askServer(workspace, "Changing notifications", (api) =>
+    api.setPreferences({ notificationsOn: on }),
+  );
+  await workspace.archive.db.write((tx) => writeNotificationsOn(tx, on));
+  if (!on) return;
+  await ask();
+  // A phone can take minutes to get a token, and the switch should not wait for it.
+  void register(workspace).catch(report);
+}
