@@ -1,0 +1,23 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Reading past the end throws a RangeError, which is how a cut-short file often shows itself. */
+export function viewOf(bytes: Bytes): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+/** One character a byte, for signatures and the names of chunks. */
+export function textAt(bytes: Bytes, start: number, length: number): string {
+  return String.fromCharCode(...bytes.subarray(start, start + length));
+}
+
+/** Exif orientations 5 to 8 lay the picture on its side. */
+export function upright({ width, height }: Size, orientation = 1): Size {
+  return orientation >= 5 && orientation <= 8
+    ? { width: height, height: width }
+    : { width, height };
+}

@@ -1,0 +1,22 @@
+import { textAt, viewOf, type Bytes, type Size } from "./bytes";
+
+export function isWholeWebp(bytes: Bytes): boolean {
+  return 8 + viewOf(bytes).getUint32(4, true) <= bytes.length;
+}
+
+/** exifreader knows only the size of the extended kind. */
+export function webpSize(bytes: Bytes): Size {
+  const view = viewOf(bytes);
+  const bits = (at: number, skip: number, count: number): number =>
+    (view.getUint32(at, true) >>> skip) % 2 ** count;
+  switch (textAt(bytes, 12, 4)) {
+    case "VP8 ":
+      return { width: bits(26, 0, 14), height: bits(26, 16, 14) };
+    case "VP8L":
+      return { width: bits(21, 0, 14) + 1, height: bits(21, 14, 14) + 1 };
+    case "VP8X":
+      return { width: bits(24, 0, 24) + 1, height: bits(26, 8, 24) + 1 };
+    default:
+      throw new Error("The WebP file holds no picture");
+  }
+}
