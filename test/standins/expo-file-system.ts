@@ -1,6 +1,8 @@
 // expo-file-system on real files. Where iOS and Android differ, it is as strict as the stricter.
 import fs from "node:fs";
+import http from "node:http";
 import path from "node:path";
+import { pipeline } from "node:stream/promises";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { deviceFolder } from "../deviceFolder";
 
@@ -103,7 +105,32 @@ export class Directory extends Entry {
   }
 }
 
+interface DownloadOptions {
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?: () => void;
+}
+
 export class File extends Entry {
+  /** Like Android, it leaves a partial file behind, and tells a status only in its message. */
+  static async downloadFileAsync(url: string, to: File, options: DownloadOptions = {}) {
+    const { headers, signal, onProgress } = options;
+    try {
+      const response = await new Promise<http.IncomingMessage>((resolve, reject) =>
+        http.get(url, { headers, signal, agent: false }, resolve).on("error", reject),
+      );
+      if (response.statusCode! >= 300)
+        throw new Error(`response has status: ${response.resume().statusCode}`);
+      await pipeline(
+        response.on("data", () => onProgress?.()),
+        fs.createWriteStream(to.at, { flags: "wx" }),
+      );
+      return to;
+    } catch (error) {
+      throw new Error(`Unable to download a file: ${(error as Error).message}`);
+    }
+  }
+
   get exists() {
     return stat(this.at)?.isFile() ?? false;
   }

@@ -1,4 +1,7 @@
-export type Bytes = Uint8Array<ArrayBuffer>;
+import type { ImageMime } from "../../contract/images";
+import type { Bytes, Size } from "../formats/bytes";
+
+export type { Bytes };
 
 /** An address that an image view can show. Release it once nothing shows it. */
 export interface OpenUri {
@@ -10,9 +13,22 @@ export interface OpenUri {
 export interface IncomingFile {
   name: string;
   size: number;
+  /** Whether it would outlast the app being ended. */
+  isOnDisk: boolean;
   read(): Promise<Bytes>;
   /** Puts these very bytes at a path in the app's folder, whole or not at all. */
   keepAs(path: string): Promise<void>;
   /** Removes the temporary copy, if there is one. A user's own file is never touched. */
   discard(): Promise<void>;
+}
+
+/** An original in the app's folder, with its size as displayed. */
+export interface StoredPicture extends Size {
+  originalPath: string;
+  mime: ImageMime;
+}
+
+export interface LeftShot {
+  file: IncomingFile;
+  writtenMs: number;
 }

@@ -1,3 +1,31 @@
+import { recoverIntake } from "../archive/intake/recovery";
+import { thumbnailMaker } from "../archive/intake/thumbnails";
+import { windDown } from "../archive/intake/underWay";
+import { logError } from "../device/errorLog";
+import { prepareStorage } from "../device/incoming";
 import type { BackgroundTask } from "./store";
 
-export const keepIntakeWhole: BackgroundTask = () => () => {};
+/** How soon a shot or a thumbnail that met a full disk is tried again. */
+const RETRY_MS = 30_000;
+
+/** Finishes interrupted shots, makes thumbnails, and keeps the archive open for a shot on its way. */
+export const keepIntakeWhole: BackgroundTask = (_dispatch, _getState, { archive }) => {
+  const thumbnails = thumbnailMaker(archive);
+  let recovery: Promise<void>;
+  function catchUp(): void {
+    recovery = recoverIntake(archive);
+    void thumbnails.wake();
+  }
+
+  prepareStorage().catch((error: unknown) => logError("Preparing storage", error));
+  catchUp();
+  const retries = setInterval(catchUp, RETRY_MS);
+  const unsubscribe = archive.db.subscribe((topics) => {
+    if (topics.includes("images") || topics.includes("files")) void thumbnails.wake();
+  });
+  return async () => {
+    clearInterval(retries);
+    unsubscribe();
+    await Promise.all([recovery, thumbnails.stop(), windDown(archive)]);
+  };
+};

@@ -1,1 +1,3 @@
-export const INTAKE = ``;
+export const INTAKE = `
+CREATE INDEX images_awaiting_thumbnail ON images (seq) WHERE thumb_state = 'due'
+`;

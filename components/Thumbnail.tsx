@@ -1,0 +1,63 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IMAGE_TYPES, type ImageMime } from "../contract/images";
+import { usePalette } from "../hooks/usePalette";
+import { useThumbnailUri } from "../hooks/useThumbnailUri";
+import type { ThumbState } from "../utils/archive/image";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface Props {
+  thumbPath: string | null;
+  thumbState: ThumbState;
+  mime: ImageMime;
+  /** The side of the square. */
+  size: number;
+}
+
+/** Below this a placeholder has room for its type alone. */
+const ROOMY = 80;
+
+/** A rounded square of the picture. The control around it carries the name. */
+export function Thumbnail({ thumbPath, thumbState, mime, size }: Props): ReactNode {
+  const uri = useThumbnailUri(thumbPath);
+  const backgroundColor = usePalette().greyFill;
+  return (
+    <View style={[styles.frame, { width: size, height: size, backgroundColor }]}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          testID="thumbnail"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        uri === null && <Placeholder thumbState={thumbState} mime={mime} size={size} />
+      )}
+    </View>
+  );
+}
+
+function Placeholder({ thumbState, mime, size }: Omit<Props, "thumbPath">): ReactNode {
+  if (thumbState === "due") return <Icon name="image-outline" color="quiet" />;
+  if (thumbState === "remote") return <Icon name="cloud-outline" color="quiet" />;
+  return (
+    <>
+      <Text kind={size < ROOMY ? "caption" : "label"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {IMAGE_TYPES[mime].name}
+      </Text>
+      {size >= ROOMY && (
+        <Text kind="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          No preview
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: 8, overflow: "hidden", alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,63 @@
+// What a phone's own decoders give: upright, 8 bits a channel, and on Android no TIFF.
+import fs from "node:fs";
+import { fileURLToPath } from "node:url";
+import { Platform } from "react-native";
+
+export interface Pixels {
+  data: Buffer;
+  raw: { width: number; height: number; channels: 3 | 4 };
+}
+
+/** Loaded late, since most tests decode nothing. */
+export const sharp: typeof import("sharp") = ((...args) => require("sharp")(...args)) as never;
+
+export function readBitmap(file: Uint8Array): Pixels {
+  const bytes = Buffer.from(file);
+  const [start, width, height] = [10, 18, 22].map((at) => bytes.readInt32LE(at));
+  const line = (width * 3 + 3) & ~3;
+  // Bottom line first, blue first.
+  const data = Buffer.alloc(width * height * 3);
+  for (let y = 0; y < height; y++) {
+    const from = start + (height - 1 - y) * line;
+    for (let at = 0; at < width * 3; at++) {
+      data[y * width * 3 + at] = bytes[from + at + 2 - 2 * (at % 3)];
+    }
+  }
+  return { data, raw: { width, height, channels: 3 } };
+}
+
+async function readHeic(bytes: Buffer): Promise<Pixels> {
+  const { HeifDecoder } = require("libheif-js/wasm-bundle");
+  const [image] = new HeifDecoder().decode(new Uint8Array(bytes));
+  const raw = { width: image.get_width(), height: image.get_height(), channels: 4 as const };
+  const data = new Uint8ClampedArray(raw.width * raw.height * 4);
+  await new Promise((done) => image.display({ data, ...raw }, done));
+  return { data: Buffer.from(data.buffer), raw };
+}
+
+export async function decodeOnPhone(uri: string, edge?: number) {
+  const bytes = fs.readFileSync(fileURLToPath(uri));
+  const head = bytes.toString("latin1", 0, 12);
+  if (/^(II|MM)/.test(head) && Platform.OS === "android") throw new Error("Failed to load");
+  const known = /^BM/.test(head)
+    ? readBitmap(bytes)
+    : /ftyphei/.test(head) && (await readHeic(bytes));
+  const source = known ? sharp(known.data, { raw: known.raw }) : sharp(bytes, { autoOrient: true });
+  const { pages = 1, format } = await source.metadata();
+  if (edge) source.resize(edge, edge, { fit: "inside", withoutEnlargement: true });
+  const { data, info } = await source
+    .toColourspace("srgb")
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  return { pixels: { data, raw } as Pixels, isAnimated: pages > 1 && format === "webp" };
+}
+
+/** Native pictures that have not been released. */
+export const unreleased = new Set<object>();
+
+export function nativeObject<T extends object>(fields: T) {
+  const object = { ...fields, release: () => void unreleased.delete(object) };
+  unreleased.add(object);
+  return object;
+}

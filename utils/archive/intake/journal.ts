@@ -1,0 +1,53 @@
+// A file and its row cannot be written together. So an empty marker is made before the file and
+// removed after the row, and any marker that outlives its work says what is left to finish.
+import { IMAGE_TYPES, type ImageMime, type OriginalFacts } from "../../../contract/images";
+import type { Transaction } from "../../db/database";
+import { insertImage } from "../../db/images";
+import { createMarker, listFolder, removeFile } from "../../device/files";
+import { queueImages } from "../../sync/queue";
+import type { Archive } from "../archive";
+import { originalPathFor } from "../paths";
+
+export interface Entry {
+  id: string;
+  /** When the shutter was pressed. An import has none. */
+  pressedAt?: string;
+}
+
+const folderOf = (archive: Archive): string => `${archive.id}/arriving`;
+
+/** All is in the name, so a marker is whole or absent. Not every file system takes a colon. */
+function markerOf(archive: Archive, { id, pressedAt = "" }: Entry): string {
+  return `${folderOf(archive)}/${id}_${pressedAt.replaceAll(":", "~")}`;
+}
+
+export function openEntry(archive: Archive, entry: Entry): Promise<void> {
+  return createMarker(markerOf(archive, entry));
+}
+
+/** Never fails the work that it ends: a marker that stays is cleared by the next recovery. */
+export async function closeEntry(archive: Archive, entry: Entry): Promise<void> {
+  await removeFile(markerOf(archive, entry)).catch(() => {});
+}
+
+export async function openEntries(archive: Archive): Promise<Entry[]> {
+  return (await listFolder(folderOf(archive))).map((name) => {
+    const [id, time] = name.split("_");
+    return { id, pressedAt: time?.replaceAll("~", ":") || undefined };
+  });
+}
+
+/** Everywhere that an entry's file can be. Its type is not known when the marker is made. */
+export function possiblePaths(archive: Archive, { id }: Entry): string[] {
+  const types = Object.keys(IMAGE_TYPES) as ImageMime[];
+  return types.map((mime) => originalPathFor(archive.id, id, mime));
+}
+
+/** Adds the row for a file that is already in its place. */
+export async function recordImage(
+  tx: Transaction,
+  image: OriginalFacts & { id: string; originalPath: string },
+): Promise<void> {
+  await insertImage(tx, { ...image, thumbPath: null, thumbState: "due" });
+  await queueImages(tx, "create", [image.id]);
+}

@@ -1,0 +1,83 @@
+// Finishes what an ended app or a full disk left between the camera and the row.
+import pLimit from "p-limit";
+import { readImages } from "../../db/images";
+import { logError } from "../../device/errorLog";
+import type { IncomingFile, LeftShot } from "../../device/fileTypes";
+import { fileSize, readFile, removeFile } from "../../device/files";
+import { leftShots } from "../../device/incoming";
+import { isCutShort, typeOf } from "../../formats/describe";
+import type { Archive } from "../archive";
+import { closeEntry, openEntries, possiblePaths, type Entry } from "./journal";
+import { keepShot, type Press } from "./shot";
+import { isAnyUnderWay } from "./underWay";
+
+/** No working camera takes longer, so a photo written later is more likely a later press's. */
+const CAMERA_PATIENCE_MS = 30_000;
+/** Some file systems round a file's time down to the second. */
+const FILE_TIME_GRAIN_MS = 1000;
+
+const inTurn = pLimit(1);
+
+/** Safe to run at any time and to interrupt. It leaves for the next run whatever it cannot do. */
+export function recoverIntake(archive: Archive): Promise<void> {
+  return inTurn(async () => {
+    const entries = await openEntries(archive);
+    if (entries.length === 0 || isAnyUnderWay()) return;
+    // Listed before anything else can start, so that none is a photo still on its way.
+    const left = leftShots();
+
+    const waiting: Press[] = [];
+    const recorded = await readImages(
+      archive.db,
+      entries.map(({ id }) => id),
+    );
+    for (const entry of entries) {
+      const { id, pressedAt } = entry;
+      if (recorded.some((image) => image.id === id)) await closeEntry(archive, entry);
+      else if (!pressedAt) await abandon(archive, entry);
+      else {
+        const stored = await storedFile(archive, entry);
+        if (stored) await keepShot(archive, { id, pressedAt }, stored);
+        else waiting.push({ id, pressedAt });
+      }
+    }
+    if (waiting.length > 0) await claimLeftShots(archive, waiting, left);
+  }).catch((error: unknown) => logError("Recovering unfinished shots", error));
+}
+
+/** For an import, whose source its owner still has, and for a press that gave no photo. */
+export async function abandon(archive: Archive, entry: Entry): Promise<void> {
+  for (const path of possiblePaths(archive, entry)) await removeFile(path);
+  await closeEntry(archive, entry);
+}
+
+async function storedFile(archive: Archive, entry: Entry): Promise<IncomingFile | null> {
+  for (const path of possiblePaths(archive, entry)) {
+    const size = await fileSize(path);
+    const stay = async (): Promise<void> => {};
+    const read = (): ReturnType<typeof readFile> => readFile(path);
+    if (size) return { name: path, size, isOnDisk: true, read, keepAs: stay, discard: stay };
+  }
+  return null;
+}
+
+/** The camera answers presses in order, so each photo belongs to the earliest that could be its own. */
+async function claimLeftShots(archive: Archive, presses: Press[], left: LeftShot[]): Promise<void> {
+  const timeOf = ({ pressedAt }: Press): number => Date.parse(pressedAt);
+  let waiting = [...presses].sort((a, b) => timeOf(a) - timeOf(b));
+  for (const { file, writtenMs } of left) {
+    const earlier = waiting.filter((press) => timeOf(press) <= writtenMs + FILE_TIME_GRAIN_MS);
+    const own =
+      earlier.find((press) => writtenMs - timeOf(press) < CAMERA_PATIENCE_MS) ?? earlier.at(-1);
+    if (!own) continue;
+    const bytes = await file.read();
+    const mime = typeOf(bytes);
+    if (mime ? isCutShort(bytes, mime) : bytes.length < 3) {
+      await file.discard();
+      continue;
+    }
+    await keepShot(archive, own, file);
+    waiting = waiting.filter((press) => press !== own);
+  }
+  for (const press of waiting) await abandon(archive, press);
+}

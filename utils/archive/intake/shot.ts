@@ -1,0 +1,101 @@
+// From the press of the shutter to a recorded image: marker, file, row.
+import { logError, messageOf } from "../../device/errorLog";
+import type { IncomingFile } from "../../device/fileTypes";
+import { newId } from "../../device/ids";
+import { sha256 } from "../../device/sha256";
+import { describePicture, typeOf } from "../../formats/describe";
+import type { Archive } from "../archive";
+import { originalPathFor } from "../paths";
+import { closeEntry, openEntry, recordImage, type Entry } from "./journal";
+import { isDiskFull } from "./space";
+import { underWay } from "./underWay";
+
+export type Press = Required<Entry>;
+
+/** Asks the camera at once, and resolves with the image's id when nothing can lose it any more. */
+export function archiveShot(
+  archive: Archive,
+  capturedAt: string,
+  takePhoto: () => Promise<IncomingFile>,
+): Promise<string> {
+  return underWay(archive, shoot(archive, { id: newId(), pressedAt: capturedAt }, takePhoto));
+}
+
+async function shoot(
+  archive: Archive,
+  press: Press,
+  takePhoto: () => Promise<IncomingFile>,
+): Promise<string> {
+  // A full disk must not stop the photo: there may be room again by the time that it arrives.
+  const noted = openEntry(archive, press).then(
+    () => true,
+    () => false,
+  );
+  let photo: IncomingFile;
+  try {
+    photo = await takePhoto();
+    if (!photo.size) throw new Error("The camera gave an empty photo. Take it again.");
+  } catch (error) {
+    await noted;
+    await closeEntry(archive, press);
+    throw error;
+  }
+
+  try {
+    if (!(await noted)) await openEntry(archive, press);
+  } catch (error) {
+    // With no note of its time, the photo could later be taken for another press's.
+    await photo.discard();
+    throw failure(error, false);
+  }
+  await keepShot(archive, press, photo);
+  return press.id;
+}
+
+/** Moves the photo into place and records it, whatever our readers make of its bytes. */
+export async function keepShot(archive: Archive, press: Press, photo: IncomingFile): Promise<void> {
+  let isOnDisk = photo.isOnDisk;
+  try {
+    const bytes = await photo.read();
+    const mime = typeOf(bytes) ?? "image/jpeg";
+    const originalPath = originalPathFor(archive.id, press.id, mime);
+    await photo.keepAs(originalPath);
+    isOnDisk = true;
+
+    const { width = 0, height = 0 } = describePicture(bytes, mime) ?? {};
+    const file = {
+      originalPath,
+      mime,
+      width,
+      height,
+      bytes: bytes.length,
+      sha256: await sha256(bytes),
+    };
+    await archive.db.write((tx) =>
+      recordImage(tx, {
+        id: press.id,
+        capturedAt: press.pressedAt,
+        timeSource: "shutter",
+        ...file,
+      }),
+    );
+  } catch (error) {
+    throw failure(error, isOnDisk);
+  }
+  await closeEntry(archive, press);
+}
+
+function failure(cause: unknown, isKept: boolean): Error {
+  logError("Saving a shot", cause);
+  if (isDiskFull(cause)) {
+    return new Error(
+      isKept
+        ? "Storage is full. The shot is kept, and will appear in your archive once you free some space."
+        : "Storage is full, so the shot was not saved. Free some space and take it again.",
+    );
+  }
+  const outcome = isKept
+    ? "The shot is kept, but could not be added to your archive yet"
+    : "The shot could not be saved";
+  return new Error(`${outcome}: ${messageOf(cause)}`);
+}

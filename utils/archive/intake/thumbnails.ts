@@ -1,0 +1,115 @@
+// Makes the thumbnails that are due, in the background and newest first.
+import pLimit from "p-limit";
+import { LIMITS } from "../../../contract/limits";
+import { setImageFiles } from "../../db/images";
+import { readDueThumbnail, retryThumbnails, type DueThumbnail } from "../../db/thumbnails";
+import { logError } from "../../device/errorLog";
+import { removeFile, writeFile } from "../../device/files";
+import { DECODERS_AT_ONCE, drawThumbnail } from "../../device/pictures";
+import { setting } from "../../device/settings";
+import type { Bytes, Size } from "../../formats/bytes";
+import type { Archive } from "../archive";
+import { thumbPathFor } from "../paths";
+
+const MOST_TRIES = 3;
+/** Decoded in full, a larger picture takes too much memory to share. */
+const LARGE_PIXELS = 30_000_000;
+
+/** By image. A try is counted before it starts, so that one which crashes the app counts too. */
+const tries = setting<Record<string, number>>("thumbnailTries", {});
+
+function setTries(id: string, count: number): void {
+  const { [id]: _before, ...others } = tries.get();
+  tries.set(count > 0 ? { ...others, [id]: count } : others);
+}
+
+export function thumbnailSize({ width, height }: Size): Size {
+  const scale = Math.min(LIMITS.thumbnailEdge / Math.max(width, height), 1);
+  const scaled = (side: number): number => Math.max(Math.round(side * scale), 1);
+  return { width: scaled(width), height: scaled(height) };
+}
+
+/** Null if it cannot be decoded, this time or for good. */
+async function draw(image: DueThumbnail): Promise<Bytes | null> {
+  const tried = tries.get()[image.id] ?? 0;
+  if (tried >= MOST_TRIES || image.width === 0) {
+    setTries(image.id, 0);
+    return null;
+  }
+  setTries(image.id, tried + 1);
+  const thumbnail = await drawThumbnail(image, thumbnailSize(image)).catch((error: unknown) => {
+    logError("Making a thumbnail", error);
+    return null;
+  });
+  if (thumbnail) setTries(image.id, 0);
+  return thumbnail;
+}
+
+async function makeThumbnail(archive: Archive, image: DueThumbnail): Promise<void> {
+  const thumbnail = await draw(image);
+  const path = thumbPathFor(archive.id, image.id);
+  if (thumbnail) await writeFile(path, thumbnail);
+  const isKept = await archive.db.write((tx) =>
+    setImageFiles(
+      tx,
+      image.id,
+      thumbnail ? { thumbPath: path, thumbState: "made" } : { thumbState: "undecodable" },
+    ),
+  );
+  if (!isKept) await removeFile(path);
+}
+
+export interface ThumbnailMaker {
+  /** Looks for work. Resolves, and never rejects, once none is left or storage has failed. */
+  wake(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** One for each time that an archive is opened. It gives those that failed before another try. */
+export function thumbnailMaker(archive: Archive): ThumbnailMaker {
+  const rounds = pLimit(1);
+  let failedBefore = Object.keys(tries.get());
+  let isStopped = false;
+  let nextRound: Promise<void> | undefined;
+
+  async function makeAll(): Promise<void> {
+    if (failedBefore.length > 0) await archive.db.write((tx) => retryThumbnails(tx, failedBefore));
+    failedBefore = [];
+
+    const inHand = new Map<string, Promise<void>>();
+    const failures: unknown[] = [];
+    try {
+      while (!isStopped && failures.length === 0) {
+        const image = await readDueThumbnail(archive.db, [...inHand.keys()]);
+        if (!image && inHand.size === 0) break;
+        // One that may have crashed the app goes alone, so that no other shares the blame.
+        const goesAlone =
+          image && (image.id in tries.get() || image.width * image.height > LARGE_PIXELS);
+        if (goesAlone) await Promise.all(inHand.values());
+        if (image) {
+          const making = makeThumbnail(archive, image)
+            .catch((error: unknown) => void failures.push(error))
+            .finally(() => inHand.delete(image.id));
+          inHand.set(image.id, making);
+        }
+        if (!image || goesAlone || inHand.size >= DECODERS_AT_ONCE)
+          await Promise.race(inHand.values());
+      }
+    } finally {
+      await Promise.all(inHand.values());
+    }
+    if (failures.length > 0) throw failures[0];
+  }
+
+  return {
+    wake: () =>
+      (nextRound ??= rounds(() => {
+        nextRound = undefined;
+        return makeAll().catch((error: unknown) => logError("Saving a thumbnail", error));
+      })),
+    stop() {
+      isStopped = true;
+      return rounds(() => {});
+    },
+  };
+}

@@ -1,0 +1,25 @@
+// The shots and imports under way, which outlast their screen and which an archive waits for.
+import type { Archive } from "../archive";
+
+const running = new Map<Promise<unknown>, { archive: Archive; cancel?: () => void }>();
+
+export function underWay<Result>(
+  archive: Archive,
+  work: Promise<Result>,
+  cancel?: () => void,
+): Promise<Result> {
+  const tracked = work.finally(() => running.delete(tracked));
+  running.set(tracked, { archive, cancel });
+  return tracked;
+}
+
+export function isAnyUnderWay(): boolean {
+  return running.size > 0;
+}
+
+/** Lets an archive's shots finish and stops its imports, so that it can be closed. */
+export async function windDown(archive: Archive): Promise<void> {
+  const own = [...running].filter(([, work]) => work.archive === archive);
+  own.forEach(([, { cancel }]) => cancel?.());
+  await Promise.allSettled(own.map(([work]) => work));
+}

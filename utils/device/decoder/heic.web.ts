@@ -1,0 +1,41 @@
+// HEIC, which only Safari decodes. libheif's WebAssembly is fetched when the first one is met.
+import createLibheif from "libheif-js/libheif-wasm/libheif.js";
+import wasmUrl from "libheif-js/libheif-wasm/libheif.wasm";
+
+/** The convenience classes that the package adds to libheif, and leaves out of its types. */
+interface HeifImage {
+  is_primary(): boolean;
+  get_width(): number;
+  get_height(): number;
+  display(into: ImageData, done: (filled: ImageData | null) => void): void;
+  free(): void;
+}
+interface HeifDecoder {
+  decode(bytes: Uint8Array): HeifImage[];
+}
+
+let decoder: HeifDecoder | undefined;
+
+async function loadDecoder(): Promise<HeifDecoder> {
+  const wasmBinary = await (await fetch(wasmUrl)).arrayBuffer();
+  const libheif: unknown = await createLibheif({ wasmBinary });
+  return new (libheif as { HeifDecoder: new () => HeifDecoder }).HeifDecoder();
+}
+
+/** The main picture, cropped and turned as its file says. */
+export async function decodeHeic(file: Blob): Promise<ImageData> {
+  decoder ??= await loadDecoder();
+  const images = decoder.decode(new Uint8Array(await file.arrayBuffer()));
+  try {
+    const main = images.find((image) => image.is_primary());
+    const pixels = await new Promise<ImageData | null>((resolve) =>
+      main
+        ? main.display(new ImageData(main.get_width(), main.get_height()), resolve)
+        : resolve(null),
+    );
+    if (!pixels) throw new Error("No decoder reads this kind of HEIC");
+    return pixels;
+  } finally {
+    images.forEach((image) => image.free());
+  }
+}

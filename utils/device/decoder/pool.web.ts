@@ -1,0 +1,26 @@
+// Workers that decode off the page's thread. Idle ones end, since WebAssembly never gives memory back.
+import type { Answer, Job } from "./job";
+
+const IDLE_MS = 3000;
+
+const idle: Worker[] = [];
+let ending: ReturnType<typeof setTimeout> | undefined;
+
+export function runInWorker(job: Job): Promise<Blob> {
+  const worker = idle.pop() ?? new Worker(new URL("./worker.web", window.location.href));
+  return new Promise((resolve, reject) => {
+    function fail(message: string): void {
+      worker.terminate();
+      reject(new Error(message));
+    }
+    worker.onerror = () => fail("The decoder could not be started");
+    worker.onmessage = ({ data }: MessageEvent<Answer>) => {
+      if ("error" in data) return fail(data.error);
+      idle.push(worker);
+      clearTimeout(ending);
+      ending = setTimeout(() => idle.splice(0).forEach((each) => each.terminate()), IDLE_MS);
+      resolve(data.picture);
+    };
+    worker.postMessage(job);
+  });
+}
