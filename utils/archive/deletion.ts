@@ -41,7 +41,7 @@ export function discardImages({ db }: Archive, ids: string[]): Promise<void> {
 
 /** Removes the files of images that are gone. One that resists stays listed for the next time. */
 export async function removeDiscardedFiles({ db }: Archive, signal?: AbortSignal): Promise<void> {
-  for (let after = ""; !signal?.aborted; ) {
+  for (let after = ""; !signal?.aborted;) {
     const paths = await discardedFiles(db, after, FILES_AT_A_TIME);
     if (paths.length === 0) return;
     const removed: string[] = [];

@@ -5,9 +5,12 @@ import { nextStamp } from "../../contract/merge";
 import type { Transaction } from "../db/database";
 import type { NamedLabel } from "../db/imageTypes";
 import { findLabel, followLabel, storeLabel } from "../db/labels";
+import { searchText, searchWords } from "../db/textKeys";
 import { newId } from "../device/ids";
 import { queueLabel } from "../sync/queue";
 import type { Archive } from "./archive";
+
+export const UNCATEGORISED = "Uncategorised";
 
 type Typed = Pick<LabelFields, "name"> & Partial<LabelFields>;
 
@@ -15,6 +18,16 @@ type Typed = Pick<LabelFields, "name"> & Partial<LabelFields>;
 export function tidyLabelName(kind: LabelKind, typed: string): string {
   const name = typed.normalize("NFC").replace(/\s+/g, " ").trim();
   return kind === "tag" ? name.replace(/^[#\s]+/, "").toLowerCase() : name;
+}
+
+/** Those whose name holds every typed word, whatever the case or accents. */
+export function labelsMatching<Label extends NamedLabel>(labels: Label[], typed: string): Label[] {
+  const words = searchWords(typed);
+  if (words.length === 0) return labels;
+  return labels.filter(({ name }) => {
+    const text = searchText(name);
+    return words.every((word) => text.includes(word));
+  });
 }
 
 async function save(tx: Transaction, label: LabelRecord, typed: Typed): Promise<NamedLabel> {
@@ -64,7 +77,12 @@ export async function requireLabel(
   return label;
 }
 
-export function editLabel({ db }: Archive, kind: LabelKind, id: string, typed: Typed): Promise<void> {
+export function editLabel(
+  { db }: Archive,
+  kind: LabelKind,
+  id: string,
+  typed: Typed,
+): Promise<void> {
   return db.write(async (tx) => void (await save(tx, await requireLabel(tx, kind, id), typed)));
 }
 

@@ -40,7 +40,9 @@ export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
     labelled(sql`= ${id}`),
   );
   const filters = [
-    ...columns.flatMap(([name, value]) => (value === undefined ? [] : [sql`${raw(name)} IS ${value}`])),
+    ...columns.flatMap(([name, value]) =>
+      value === undefined ? [] : [sql`${raw(name)} IS ${value}`],
+    ),
     ...links,
   ];
   // Links are in scope already, and SQLite then looks up only those.
@@ -49,7 +51,8 @@ export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
 
   // Tag names are matched where they are stored, so renaming one rewrites no image's text.
   const words = searchWords(text).map(
-    (word) => sql`(instr(words, ${word}) OR ${labelled(sql`IN (
+    (word) =>
+      sql`(instr(words, ${word}) OR ${labelled(sql`IN (
       SELECT id FROM labels WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${word}))`)})`,
   );
   if (words.length === 0) return filtered;

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from "react";
+import { XStack } from "tamagui";
+import { Button } from "../../components/Button";
+import { Chip } from "../../components/Chip";
+import { Field } from "../../components/Field";
+import { Sheet } from "../../components/Sheet";
+import { Text } from "../../components/Text";
+import { commonRanges, inOrder, type Days } from "../../utils/archive/dayRanges";
+import { DayInput } from "./DayInput";
+
+interface Props {
+  days: Days;
+  onChoose: (days: Days) => void;
+  onClose: () => void;
+}
+
+export function DateSheet({ days, onChoose, onClose }: Props): ReactNode {
+  const [{ from, to }, setDraft] = useState(days);
+  function choose(chosen: Days): void {
+    onChoose(inOrder(chosen));
+    onClose();
+  }
+  return (
+    <Sheet
+      title="Filter by date"
+      onClose={onClose}
+      footer={<Button label="Show images" onPress={() => choose({ from, to })} />}
+    >
+      <XStack columnGap="$2" flexWrap="wrap">
+        {commonRanges(new Date()).map(({ name, days: range }) => (
+          <Chip
+            key={name}
+            label={name}
+            tone={range.from === from && range.to === to ? "peach" : "grey"}
+            onPress={() => choose(range)}
+          />
+        ))}
+      </XStack>
+      <Field label="From">
+        <DayInput label="From" day={from} onChange={(day) => setDraft({ from: day, to })} />
+      </Field>
+      <Field label="To">
+        <DayInput label="To" day={to} onChange={(day) => setDraft({ from, to: day })} />
+      </Field>
+      <Text kind="caption">An image belongs to the day it was where the photo was taken.</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { XStack, YStack } from "tamagui";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
+import { SearchField } from "../../components/SearchField";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { useAppDispatch } from "../../hooks/useStore";
+import { isFiltered, type ArchiveQuery, type Sort } from "../../utils/db/archiveQuery";
+import { refine, showOnly } from "../../utils/store/archive";
+import { counted } from "../../utils/wording";
+import { ChoiceSheet, type Choice } from "./ChoiceSheet";
+import { FilterChips } from "./FilterChips";
+
+const LONGEST_SEARCH = 200;
+
+const SORTS: Choice<Sort>[] = [
+  { value: "newest", title: "Newest first" },
+  { value: "oldest", title: "Oldest first" },
+  { value: "title", title: "Title" },
+  { value: "specimen", title: "Specimen" },
+];
+
+interface Props {
+  query: ArchiveQuery;
+  count: number | undefined;
+  /** With nothing to filter or sort, only the field shows. */
+  bare: boolean;
+}
+
+/** The search field, the filters, and the line with the count and the order. */
+export function FindBar({ query, count, bare }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [sorting, setSorting] = useState(false);
+  const filtered = isFiltered(query);
+  const order = SORTS.find(({ value }) => value === query.sort)?.title;
+
+  return (
+    <>
+      <YStack paddingBottom={bare ? "$3" : "$1"} gap="$1" backgroundColor="$bar">
+        <YStack paddingHorizontal="$3">
+          <SearchField
+            label="Search"
+            placeholder="Title, specimen, notes or tag"
+            maxLength={LONGEST_SEARCH}
+            value={query.text}
+            onChangeText={(text) => dispatch(refine({ text }))}
+          />
+        </YStack>
+        {!bare && <FilterChips query={query} />}
+      </YStack>
+      {!bare && (
+        <XStack paddingHorizontal="$3" alignItems="center" flexWrap="wrap">
+          <Text kind="quiet" aria-live="polite">
+            {count === undefined ? "Counting…" : counted(count, "image")}
+          </Text>
+          {filtered && <Button bare label="Clear" onPress={() => dispatch(showOnly({}))} />}
+          <XStack marginLeft="auto" alignItems="center">
+            {filtered && count !== 0 && (
+              <IconButton
+                icon="share-outline"
+                label="Share these results"
+                onPress={() => navigation.navigate("Export", { scope: "results" })}
+              />
+            )}
+            <Touchable aria-label={`Sort: ${order}`} onPress={() => setSorting(true)}>
+              <XStack gap="$1" alignItems="center">
+                <Icon name="swap-vertical" size={16} color="blueText" />
+                <Text kind="small" color="$blueText">
+                  {order}
+                </Text>
+              </XStack>
+            </Touchable>
+          </XStack>
+        </XStack>
+      )}
+      {sorting && (
+        <ChoiceSheet
+          title="Sort by"
+          choices={SORTS}
+          chosen={query.sort}
+          onChoose={(sort) => dispatch(refine({ sort }))}
+          onClose={() => setSorting(false)}
+        />
+      )}
+    </>
+  );
+}
