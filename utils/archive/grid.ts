@@ -55,9 +55,15 @@ export function toRows(tiles: Tile[], { query, passed }: GridWindow, columns: nu
 }
 
 /** Numbers new rows so that the first tile in sight, or the next that remains, keeps its row's. */
-export function holdingPlace(rows: GridRow[], before: GridRow[], inSight: number | null): GridRow[] {
+export function holdingPlace(
+  rows: GridRow[],
+  before: GridRow[],
+  inSight: number | null,
+): GridRow[] {
   if (inSight === null) return rows;
-  const numberOf = new Map(rows.flatMap(({ number, tiles }) => tiles.map(({ id }) => [id, number])));
+  const numberOf = new Map(
+    rows.flatMap(({ number, tiles }) => tiles.map(({ id }) => [id, number])),
+  );
   for (const { number, tiles } of before) {
     const now = number < inSight ? undefined : numberOf.get(tiles[0].id);
     if (now === undefined) continue;

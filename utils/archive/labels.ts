@@ -1,7 +1,10 @@
 // Creating, renaming and deleting categories, tags and collections.
-import { labelNameSchema, labelSchema } from "../../contract/labelSchemas";
+import * as yup from "yup";
+import { labelNameSchema } from "../../contract/labelSchemas";
 import type { LabelFields, LabelKind, LabelRecord } from "../../contract/labels";
+import { LIMITS } from "../../contract/limits";
 import { nextStamp } from "../../contract/merge";
+import { text, tidying } from "../../contract/values";
 import type { Transaction } from "../db/database";
 import type { NamedLabel } from "../db/imageTypes";
 import { findLabel, followLabel, storeLabel } from "../db/labels";
@@ -20,50 +23,56 @@ export function tidyLabelName(kind: LabelKind, typed: string): string {
   return kind === "tag" ? name.replace(/^[#\s]+/, "").toLowerCase() : name;
 }
 
+export function labelFieldsSchema(kind: LabelKind): yup.ObjectSchema<LabelFields> {
+  return yup.object({
+    name: labelNameSchema(kind)
+      .transform(tidying((name) => tidyLabelName(kind, name)))
+      // Where tags are typed, a comma starts the next one.
+      .test("comma", "A tag can't hold a comma", (name) => kind !== "tag" || !name?.includes(",")),
+    description: text("Description", LIMITS.description).trim().default(""),
+  });
+}
+
 /** Those whose name holds every typed word, whatever the case or accents. */
 export function labelsMatching<Label extends NamedLabel>(labels: Label[], typed: string): Label[] {
   const words = searchWords(typed);
   if (words.length === 0) return labels;
   return labels.filter(({ name }) => {
-    const text = searchText(name);
-    return words.every((word) => text.includes(word));
+    const folded = searchText(name);
+    return words.every((word) => folded.includes(word));
   });
 }
 
-async function save(tx: Transaction, label: LabelRecord, typed: Typed): Promise<NamedLabel> {
+async function save(tx: Transaction, label: LabelRecord, typed: Typed): Promise<string> {
   const { id, kind } = label;
-  const name = labelNameSchema(kind).validateSync(tidyLabelName(kind, typed.name));
-  if (kind === "tag" && name.includes(",")) throw new Error("A tag's name can't hold a comma");
-  const holder = await findLabel(tx, kind, name);
+  const fields = labelFieldsSchema(kind).validateSync({ description: label.description, ...typed });
+  const holder = await findLabel(tx, kind, fields.name);
   if (holder && holder.id !== id) {
     throw new Error(`There is already a ${kind} named “${holder.name}”`);
   }
 
-  const fields = { name, description: typed.description?.trim() ?? label.description };
   const changed = (["name", "description"] as const).filter((key) => fields[key] !== label[key]);
-  if (changed.length === 0) return { id, name };
+  if (changed.length === 0) return id;
   const stamps = { ...label.stamps };
   for (const key of changed) stamps[key] = nextStamp(Date.now(), stamps[key]);
-  const saved = { ...label, ...fields, stamps };
-  labelSchema.validateSync(saved);
-  await storeLabel(tx, saved);
+  await storeLabel(tx, { ...label, ...fields, stamps });
   await queueLabel(tx, label.name === "" ? "create" : "update", id);
-  return { id, name };
+  return id;
 }
 
-function create(tx: Transaction, kind: LabelKind, typed: Typed): Promise<NamedLabel> {
+function create(tx: Transaction, kind: LabelKind, typed: Typed): Promise<string> {
   const blank = { name: "", description: "", stamps: {}, deletedAt: null, mergedInto: null };
   return save(tx, { ...blank, id: newId(), kind, createdAt: nextStamp(Date.now()) }, typed);
 }
 
 /** Resolves to its id. A name that is in use, in any case, is refused. */
 export function createLabel({ db }: Archive, kind: LabelKind, typed: Typed): Promise<string> {
-  return db.write(async (tx) => (await create(tx, kind, typed)).id);
+  return db.write((tx) => create(tx, kind, typed));
 }
 
 export async function findOrCreateTag(tx: Transaction, name: string): Promise<string> {
   const found = await findLabel(tx, "tag", tidyLabelName("tag", name));
-  return (found ?? (await create(tx, "tag", { name }))).id;
+  return found?.id ?? create(tx, "tag", { name });
 }
 
 /** The label that stands for `id` now. Another device may have merged or deleted it. */

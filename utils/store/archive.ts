@@ -18,7 +18,7 @@ import {
   type MagnificationSummary,
 } from "../db/summaries";
 import { queries } from "./queries";
-import { rootReducer } from "./store";
+import { rootReducer, type AppState } from "./store";
 
 const slice = createSlice({
   name: "archiveQuery",
@@ -38,7 +38,9 @@ const slice = createSlice({
 }).injectInto(rootReducer);
 
 export const { refine, showOnly } = slice.actions;
-export const selectArchiveQuery = slice.selectSlice;
+export const selectArchiveQuery = (
+  state: AppState & { archiveQuery?: ArchiveQuery },
+): ArchiveQuery => state.archiveQuery ?? EVERYTHING;
 
 export interface TilesRequest {
   query: ArchiveQuery;

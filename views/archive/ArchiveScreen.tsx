@@ -55,7 +55,11 @@ export function ArchiveScreen(): ReactNode {
     }
     if (shown.rows.length === 0) {
       return (
-        <StateMessage icon="funnel-outline" title="No matches" message="Try fewer words or filters.">
+        <StateMessage
+          icon="funnel-outline"
+          title="No matches"
+          message="Try fewer words or filters."
+        >
           <Button label="Show all images" onPress={() => dispatch(showOnly({}))} />
         </StateMessage>
       );

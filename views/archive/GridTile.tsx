@@ -40,7 +40,10 @@ export const GridTile = memo(function GridTile(props: Props): ReactNode {
           <View
             style={[
               styles.mark,
-              { borderColor: palette.bar, backgroundColor: selected ? palette.badge : palette.scrim },
+              {
+                borderColor: palette.bar,
+                backgroundColor: selected ? palette.badge : palette.scrim,
+              },
             ]}
           >
             {selected && <Icon name="checkmark" size={14} color="onBadge" />}

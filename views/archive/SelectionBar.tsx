@@ -33,7 +33,11 @@ const ACTIONS: { kind: LabelKind; label: string; name: string }[] = [
   { kind: "collection", label: "Collection", name: "Add to a collection" },
 ];
 
-function labelling(kind: LabelKind, label: NamedLabel | null, images: string): [ImageChange, string] {
+function labelling(
+  kind: LabelKind,
+  label: NamedLabel | null,
+  images: string,
+): [ImageChange, string] {
   if (!label) return [{ categoryId: null }, `Moved ${images} to ${UNCATEGORISED}`];
   const { id, name } = label;
   if (kind === "category") return [{ categoryId: id }, `Moved ${images} to “${name}”`];
@@ -115,7 +119,12 @@ interface ActionProps {
 function BarAction({ icon, label, name = label, tone = "blue", ...touch }: ActionProps): ReactNode {
   return (
     <Touchable aria-label={name} style={{ flex: 1 }} {...touch}>
-      <YStack paddingVertical={6} alignItems="center" borderRadius="$card" backgroundColor={`$${tone}Fill`}>
+      <YStack
+        paddingVertical={6}
+        alignItems="center"
+        borderRadius="$card"
+        backgroundColor={`$${tone}Fill`}
+      >
         <Icon name={icon} color={`${tone}Text`} />
         <Text kind="caption" color={`$${tone}Text`} textAlign="center">
           {label}

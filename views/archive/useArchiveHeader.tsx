@@ -3,7 +3,6 @@ import { useCallback, useLayoutEffect } from "react";
 import { XStack } from "tamagui";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
-import { SyncBadge } from "../../components/SyncBadge";
 import { interceptBackButton } from "../../utils/device/backButton";
 
 interface Options {
@@ -17,14 +16,17 @@ export function useArchiveHeader({ selecting, canSelect, select }: Options): voi
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerLeft: () => <SyncBadge />,
       headerRight: () =>
         selecting ? (
           <Button bare label="Cancel" onPress={() => select(null)} />
         ) : (
           <XStack>
             {canSelect && (
-              <IconButton icon="checkmark-circle-outline" label="Select" onPress={() => select([])} />
+              <IconButton
+                icon="checkmark-circle-outline"
+                label="Select"
+                onPress={() => select([])}
+              />
             )}
             <IconButton
               icon="albums-outline"
