@@ -3,7 +3,7 @@ import type { Reader, Transaction } from "./database";
 
 export interface BackupState {
   on: boolean;
-  /** When backup last had nothing left to send. */
+  /** When the server last took something while backup was on. */
   lastBackupAt: Stamp | null;
 }
 
@@ -16,4 +16,18 @@ export async function readBackup(db: Reader): Promise<BackupState> {
 
 export async function writeBackupOn(tx: Transaction, on: boolean): Promise<void> {
   await tx.run("UPDATE sync_settings SET backup_on = ?", [Number(on)]);
+}
+
+export async function writeLastBackup(tx: Transaction, at: Stamp): Promise<void> {
+  await tx.run("UPDATE sync_settings SET last_backup_at = ? WHERE backup_on", [at]);
+}
+
+/** How far the server's changes have been read. Null before the first page. */
+export async function readCursor(db: Reader): Promise<string | null> {
+  const [{ cursor }] = await db.all<{ cursor: string | null }>("SELECT cursor FROM sync_settings");
+  return cursor;
+}
+
+export async function writeCursor(tx: Transaction, cursor: string | null): Promise<void> {
+  await tx.run("UPDATE sync_settings SET cursor = ?", [cursor]);
 }

@@ -1,3 +1,83 @@
-import type { BackgroundTask } from "./store";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Archive } from "../archive/archive";
+import {
+  readQueueSummary,
+  readTroubles,
+  type QueueSummary,
+  type Trouble,
+} from "../db/queueSummary";
+import { readBackup, type BackupState } from "../db/syncSettings";
+import { inFront } from "../device/foreground";
+import { startEngine, type Engine } from "../sync/engine";
+import type { SyncStatus } from "../sync/link";
+import { retryAll } from "../sync/queue";
+import { queries } from "./queries";
+import { rootReducer, type AppState, type AppThunk, type BackgroundTask } from "./store";
 
-export const keepInSync: BackgroundTask = () => () => {};
+const IDLE: SyncStatus = { unreachable: false, receiving: false, uploads: {} };
+
+const slice = createSlice({
+  name: "sync",
+  initialState: IDLE,
+  reducers: {
+    report: (status, { payload }: PayloadAction<Partial<SyncStatus>>) =>
+      void Object.assign(status, payload),
+  },
+}).injectInto(rootReducer);
+
+export const selectSyncStatus = (state: AppState & { sync?: SyncStatus }): SyncStatus =>
+  state.sync ?? IDLE;
+
+export const { useBackupQuery, useQueueSummaryQuery, useTroublesQuery } = queries.injectEndpoints({
+  endpoints: (build) => ({
+    backup: build.query<BackupState, void>({
+      query:
+        () =>
+        ({ archive }) =>
+          readBackup(archive.db),
+      providesTags: ["queue"],
+    }),
+    queueSummary: build.query<QueueSummary, void>({
+      query:
+        () =>
+        ({ archive }) =>
+          readQueueSummary(archive.db),
+      providesTags: ["queue"],
+    }),
+    troubles: build.query<Trouble[], void>({
+      query:
+        () =>
+        ({ archive }) =>
+          readTroubles(archive.db),
+      providesTags: ["queue"],
+    }),
+  }),
+});
+
+const engines = new WeakMap<Archive, Engine>();
+
+export const keepInSync: BackgroundTask = (dispatch, _getState, { archive, account }) => {
+  if (!account) return () => {};
+  const engine = startEngine(archive, account.api, (status) =>
+    dispatch(slice.actions.report(status)),
+  );
+  engines.set(archive, engine);
+  const unsubscribe = inFront.subscribe(() => inFront.get() && engine.refresh());
+  return () => {
+    unsubscribe();
+    return engine.stop();
+  };
+};
+
+/** Reads the server's changes now, for a caller who has heard that there are some. */
+export const requestPull =
+  (): AppThunk =>
+  (_dispatch, _getState, { archive }) =>
+    engines.get(archive)?.refresh();
+
+export const retryNow =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { archive }) => {
+    await retryAll(archive);
+    dispatch(requestPull());
+  };

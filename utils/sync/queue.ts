@@ -1,21 +1,22 @@
 // Decides what is due to leave the device. Call these in the transaction that makes the change.
 import type { Archive } from "../archive/archive";
 import type { Transaction } from "../db/database";
+import { endWaits, reviveOps } from "../db/opTurns";
 import {
   addDeleteOps,
   addLabelOps,
   addRecordOps,
   addUploadOps,
   ALL,
-  imagesAmong,
+  among,
   refreshSyncStates,
-  removeImageOpsNotDue,
-  removeLabelOpsNotDue,
+  removeIdleImageOps,
+  removeIdleLabelOps,
 } from "../db/pendingOps";
 import { forgetServer, markBehind, markDeleted } from "../db/serverCopies";
 import { readBackup, writeBackupOn } from "../db/syncSettings";
 
-export type ChangeKind = "create" | "update" | "delete";
+type ChangeKind = "create" | "update" | "delete";
 
 /** Call it after writing the rows. `delete` is for the final deletion, which cannot be undone. */
 export async function queueImages(
@@ -25,27 +26,21 @@ export async function queueImages(
 ): Promise<void> {
   if (kind === "delete") {
     await markDeleted(tx, ids);
-    await addDeleteOps(tx, "image", ids);
-    tx.touch("queue");
-    return;
+    return addDeleteOps(tx, "image", ids);
   }
-  const changed = imagesAmong(ids);
+  const changed = among(ids);
   if (kind === "update") {
     await markBehind(tx, "image", ids);
-    await removeImageOpsNotDue(tx, changed);
+    await removeIdleImageOps(tx, changed);
   }
   await addRecordOps(tx, changed);
   await refreshSyncStates(tx, changed);
 }
 
 export async function queueLabel(tx: Transaction, kind: ChangeKind, id: string): Promise<void> {
-  if (kind === "delete") {
-    await addDeleteOps(tx, "label", [id]);
-  } else {
-    await markBehind(tx, "label", [id]);
-    await addLabelOps(tx, { where: "l.id = ?", params: [id] });
-  }
-  tx.touch("queue");
+  if (kind === "delete") return addDeleteOps(tx, "label", [id]);
+  await markBehind(tx, "label", [id]);
+  await addLabelOps(tx, among([id]));
 }
 
 /** Queues whatever is due and that the server lacks. */
@@ -62,8 +57,8 @@ export function setBackup({ db }: Archive, on: boolean): Promise<void> {
     if ((await readBackup(tx)).on === on) return;
     await writeBackupOn(tx, on);
     if (on) return queueBacklog(tx);
-    await removeLabelOpsNotDue(tx);
-    await removeImageOpsNotDue(tx, ALL);
+    await removeIdleLabelOps(tx);
+    await removeIdleImageOps(tx, ALL);
     await refreshSyncStates(tx, ALL);
   });
 }
@@ -72,4 +67,12 @@ export function setBackup({ db }: Archive, on: boolean): Promise<void> {
 export async function resetSync(tx: Transaction): Promise<void> {
   await forgetServer(tx);
   await queueBacklog(tx);
+}
+
+/** Makes every op due now, and gives failed ones a fresh set of tries. */
+export function retryAll({ db }: Archive): Promise<void> {
+  return db.write(async (tx) => {
+    await endWaits(tx);
+    await refreshSyncStates(tx, among(await reviveOps(tx)));
+  });
 }

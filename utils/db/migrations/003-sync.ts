@@ -15,13 +15,16 @@ CREATE TABLE pending_ops (
   entity TEXT NOT NULL CHECK (entity IN ('image', 'label')),
   entity_id TEXT NOT NULL,
   lane TEXT NOT NULL GENERATED ALWAYS AS (iif(kind = 'upload', 'files', 'records')) STORED,
+  urgent INTEGER NOT NULL,
   tries INTEGER NOT NULL DEFAULT 0,
   -- Null once the op has failed.
-  next_at INTEGER,
+  next_at INTEGER DEFAULT 0,
   error TEXT,
   UNIQUE (entity_id, lane)
 );
-CREATE INDEX pending_ops_by_turn ON pending_ops (lane, next_at);
+CREATE INDEX pending_ops_by_turn ON pending_ops (lane, urgent DESC, id, next_at)
+  WHERE next_at IS NOT NULL;
+CREATE INDEX pending_ops_by_time ON pending_ops (next_at);
 
 -- What the server may hold. A row is written before its first request, whose answer can be lost.
 CREATE TABLE server_images (
@@ -37,7 +40,8 @@ CREATE INDEX server_images_without_thumb ON server_images (id)
 
 CREATE TABLE server_labels (
   id TEXT PRIMARY KEY,
-  behind INTEGER NOT NULL DEFAULT 1,
-  merged_into TEXT
+  behind INTEGER NOT NULL DEFAULT 1
 ) WITHOUT ROWID;
+
+CREATE INDEX images_without_thumb ON images (seq) WHERE thumb_state IN ('remote', 'undecodable');
 `;

@@ -1,0 +1,34 @@
+import { ApiError } from "../api/error";
+import type { AccountApi, BackupApi } from "../api/types";
+
+export type SyncApi = BackupApi & Pick<AccountApi, "ping">;
+
+/** The same calls, which end without an answer as soon as the signal is aborted. */
+export function interruptible(api: SyncApi, signal: AbortSignal): SyncApi {
+  const guard =
+    <Args extends unknown[], Answer>(call: (...args: Args) => Promise<Answer>) =>
+    (...args: Args): Promise<Answer> =>
+      new Promise((resolve, reject) => {
+        const giveUp = (): void => reject(new ApiError(null));
+        if (signal.aborted) return giveUp();
+        signal.addEventListener("abort", giveUp);
+        void call(...args)
+          .then(resolve, reject)
+          .finally(() => signal.removeEventListener("abort", giveUp));
+      });
+
+  return {
+    ping: guard(api.ping),
+    putImage: guard(api.putImage),
+    patchImage: guard(api.patchImage),
+    deleteImage: guard(api.deleteImage),
+    putLabel: guard(api.putLabel),
+    deleteLabel: guard(api.deleteLabel),
+    changes: guard(api.changes),
+    uploadState: guard(api.uploadState),
+    upload: guard((id, part, piece, transfer?) =>
+      api.upload(id, part, piece, { ...transfer, signal }),
+    ),
+    download: guard((id, part, path) => api.download(id, part, path, signal)),
+  };
+}

@@ -1,0 +1,51 @@
+// A restored image's original stays on the server until it is opened or exported.
+import type { Workspace } from "../account/workspace";
+import { hasStatus } from "../api/error";
+import { originalPathFor } from "../archive/paths";
+import { readImages, setImageFiles } from "../db/images";
+import { fileSize, hashFile, moveFile, removeFile } from "../device/files";
+import { createLanes } from "../labs/lanes";
+
+const DELETED = "This image has been deleted.";
+
+const inLane = createLanes();
+
+async function fetchOriginal({ archive, account }: Workspace, id: string): Promise<void> {
+  const [image] = await readImages(archive.db, [id]);
+  if (!image) throw new Error(DELETED);
+  if (image.originalPath !== null && (await fileSize(image.originalPath)) !== null) return;
+
+  const missing = new Error(
+    image.originalPath === null
+      ? "The original has not been uploaded from the device that took it."
+      : "The original is missing from this device.",
+  );
+  if (!account) {
+    throw image.remoteKey ? new Error("Sign in to fetch the original from your backup.") : missing;
+  }
+  const draft = `${archive.id}/downloads/${id}`;
+  await account.api.download(id, "original", draft).catch((error: unknown) => {
+    throw hasStatus(error, 404) ? missing : error;
+  });
+  if ((await hashFile(draft)) !== image.sha256) {
+    await removeFile(draft);
+    throw new Error("The original was damaged on its way here. Try again.");
+  }
+
+  const originalPath = image.originalPath ?? originalPathFor(archive.id, id, image.mime);
+  await moveFile(draft, originalPath);
+  const kept = await archive.db.write(async (tx) => {
+    const [now] = await readImages(tx, [id]);
+    const thumbState = now?.thumbState === "remote" ? "due" : undefined;
+    return setImageFiles(tx, id, { originalPath, thumbState });
+  });
+  if (!kept) await removeFile(originalPath);
+}
+
+/** The path of an original. If this device lacks it, it is fetched and checked against its hash. */
+export async function ensureOriginal(workspace: Workspace, id: string): Promise<string> {
+  await inLane(`${workspace.archive.id} ${id}`, () => fetchOriginal(workspace, id));
+  const [image] = await readImages(workspace.archive.db, [id]);
+  if (!image?.originalPath) throw new Error(DELETED);
+  return image.originalPath;
+}

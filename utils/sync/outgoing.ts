@@ -1,0 +1,40 @@
+// How much of an image may leave the device.
+import type { ImageEdit } from "../../contract/images";
+import { editFrom } from "../../contract/merge";
+import type { Reader } from "../db/database";
+import type { StoredImage } from "../db/imageTypes";
+import { readLabels } from "../db/labels";
+import { readImageCopy, readLabelCopies } from "../db/serverCopies";
+import { readBackup } from "../db/syncSettings";
+
+export interface Outgoing {
+  edit: ImageEdit;
+  /** False if the edit only takes the image out of a lab, and so must not create it. */
+  whole: boolean;
+}
+
+export function labelsNamedBy({ categoryId, links = [] }: Partial<ImageEdit>): string[] {
+  return [...(categoryId ? [categoryId] : []), ...links.map(({ labelId }) => labelId)];
+}
+
+/** Null if nothing of it may. */
+export async function outgoing(db: Reader, image: StoredImage): Promise<Outgoing | null> {
+  const edit = editFrom(image);
+  if ((await readBackup(db)).on) return { edit, whole: true };
+
+  if (image.labId === null) {
+    const { inLab } = await readImageCopy(db, image.id);
+    const updatedAt = image.stamps.labId;
+    return inLab && updatedAt ? { edit: { labId: null, updatedAt }, whole: false } : null;
+  }
+
+  // A lab shows no collections, and a tag that was taken off matters only if the server has it.
+  const named = labelsNamedBy(edit);
+  const tags = (await readLabels(db, named)).filter(({ kind }) => kind === "tag");
+  const onServer = await readLabelCopies(db, named);
+  const links = image.links.filter(
+    ({ labelId, linked }) =>
+      tags.some(({ id }) => id === labelId) && (linked || onServer.has(labelId)),
+  );
+  return { edit: { ...edit, links }, whole: true };
+}

@@ -1,0 +1,142 @@
+// Storing the server's copies of images, from a page of changes or from the answer to an edit.
+import type { ImageEdit, ImageRecord } from "../../contract/images";
+import { editFrom } from "../../contract/merge";
+import type { Transaction } from "../db/database";
+import { eraseImages } from "../db/deletion";
+import { insertImages, readImages, updateImages } from "../db/images";
+import type { StoredImage } from "../db/imageTypes";
+import { readLabels } from "../db/labels";
+import { failedRecords } from "../db/opTurns";
+import {
+  addDeleteOps,
+  addRecordOps,
+  addUploadOps,
+  among,
+  refreshSyncStates,
+  removeIdleImageOps,
+  removeOps,
+} from "../db/pendingOps";
+import {
+  confirmImages,
+  deletedAmong,
+  markDeleted,
+  markLabels,
+  readImageCopy,
+  type ConfirmedImage,
+} from "../db/serverCopies";
+import { labelsNamedBy, outgoing } from "./outgoing";
+import { addsTo, reconcile, sameState } from "./reconcile";
+
+const NO_FILES = { originalPath: null, thumbPath: null, thumbState: "remote" } as const;
+
+const idsOf = (images: { id: string }[]): string[] => images.map(({ id }) => id);
+
+async function erase(tx: Transaction, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await markDeleted(tx, ids);
+  await removeOps(tx, ids);
+  await eraseImages(tx, ids);
+}
+
+async function unknownLabels(tx: Transaction, records: ImageRecord[]): Promise<Set<string>> {
+  const unknown = new Set(records.flatMap(labelsNamedBy));
+  for (const { id } of await readLabels(tx, [...unknown])) unknown.delete(id);
+  return unknown;
+}
+
+/** Stored as it is, a category that has yet to arrive would count as one that was taken off. */
+function withoutCategory(record: ImageRecord, unknown: Set<string>): ImageRecord {
+  if (record.categoryId === null || !unknown.has(record.categoryId)) return record;
+  const { categoryId: _stamp, ...stamps } = record.stamps;
+  return { ...record, categoryId: null, stamps };
+}
+
+function merge(local: StoredImage, remote: ImageRecord, sent?: ImageEdit): StoredImage {
+  const merged = reconcile(local, remote, sent);
+  const { notesEditorName } = merged.stamps.notes === remote.stamps.notes ? remote : local;
+  return { ...merged, notesEditorName, updatedAt: editFrom(merged).updatedAt };
+}
+
+function differs(local: StoredImage, merged: StoredImage): boolean {
+  return !sameState(local, merged) || local.notesEditorName !== merged.notesEditorName;
+}
+
+function copyOf(remote: ImageRecord, local?: StoredImage): ConfirmedImage {
+  return {
+    id: remote.id,
+    behind: local !== undefined && addsTo(remote, editFrom(local)),
+    inLab: remote.labId !== null,
+    hasThumb: remote.hasThumb,
+    remoteKey: local && local.sha256 !== remote.sha256 ? null : remote.remoteKey,
+  };
+}
+
+async function settleOps(tx: Transaction, ids: string[]): Promise<void> {
+  await removeIdleImageOps(tx, among(ids));
+  await addUploadOps(tx, among(ids));
+  await refreshSyncStates(tx, among(ids));
+}
+
+export async function receiveAnswer(
+  tx: Transaction,
+  answer: ImageRecord,
+  sent: ImageEdit,
+): Promise<void> {
+  const { id } = answer;
+  if (answer.deletedAt) return erase(tx, [id]);
+  const [local] = await readImages(tx, [id]);
+  if (!local) return;
+
+  const remote = withoutCategory(answer, await unknownLabels(tx, [answer]));
+  const merged = merge(local, remote, sent);
+  if (differs(local, merged)) await updateImages(tx, [merged]);
+  // An upload may have finished while the answer was on its way.
+  const copy = copyOf(remote, merged);
+  copy.remoteKey ??= local.remoteKey;
+  copy.hasThumb ||= (await readImageCopy(tx, id)).hasThumb;
+  await confirmImages(tx, [copy]);
+  await settleOps(tx, [id]);
+}
+
+/** Its labels must be stored first. */
+export async function receivePage(tx: Transaction, records: ImageRecord[]): Promise<void> {
+  await erase(tx, idsOf(records.filter(({ deletedAt }) => deletedAt)));
+  const alive = records.filter(({ deletedAt }) => !deletedAt);
+  const deletedHere = new Set(await deletedAmong(tx, idsOf(alive)));
+  await addDeleteOps(tx, "image", [...deletedHere]);
+
+  const wanted = alive.filter(({ id }) => !deletedHere.has(id));
+  const unknown = await unknownLabels(tx, wanted);
+  await markLabels(tx, [...unknown], false);
+  const remotes = wanted.map((record) => withoutCategory(record, unknown));
+  const ids = idsOf(remotes);
+
+  const locals = new Map((await readImages(tx, ids)).map((image) => [image.id, image]));
+  const fresh = remotes.filter(({ id }) => !locals.has(id));
+  const both = remotes.flatMap((remote) => {
+    const local = locals.get(remote.id);
+    return local ? { local, remote, merged: merge(local, remote) } : [];
+  });
+  const changed = both.flatMap(({ local, merged }) => (differs(local, merged) ? merged : []));
+  if (fresh.length > 0)
+    await insertImages(
+      tx,
+      fresh.map((record) => ({ ...record, ...NO_FILES })),
+    );
+  if (changed.length > 0) await updateImages(tx, changed);
+  await confirmImages(tx, [
+    ...fresh.map((remote) => copyOf(remote)),
+    ...both.map(({ remote, merged }) => copyOf(remote, merged)),
+  ]);
+
+  // Whatever this device has and the server lacks goes again, unless it waits for the retry button.
+  const failed = new Set(await failedRecords(tx, ids));
+  const owed: string[] = [];
+  for (const { remote, merged } of both) {
+    if (failed.has(remote.id) || sameState(merged, remote)) continue;
+    const due = await outgoing(tx, merged);
+    if (due && addsTo(remote, due.edit)) owed.push(remote.id);
+  }
+  await addRecordOps(tx, among(owed));
+  await settleOps(tx, ids);
+}

@@ -1,0 +1,89 @@
+// Storing the server's copies of labels. The server alone merges two labels that it knows of.
+import type { LabelRecord } from "../../contract/labels";
+import { mergeLabel } from "../../contract/merge";
+import type { Transaction } from "../db/database";
+import { reclaimNames, yieldName } from "../db/labelNames";
+import { findLabel, readLabels, storeLabel } from "../db/labels";
+import { addDeleteOps, addLabelOps, among, removeOps } from "../db/pendingOps";
+import { markLabels, readLabelCopies } from "../db/serverCopies";
+
+const FIELDS = ["name", "description"] as const;
+
+const isLive = ({ deletedAt, mergedInto }: LabelRecord): boolean => !deletedAt && !mergedInto;
+
+function sameFields(one: LabelRecord, other: LabelRecord): boolean {
+  return FIELDS.every((key) => one[key] === other[key] && one.stamps[key] === other.stamps[key]);
+}
+
+async function storeLive(tx: Transaction, label: LabelRecord): Promise<void> {
+  const holder = await findLabel(tx, label.kind, label.name);
+  const namesake = holder?.id === label.id ? null : holder;
+  if (namesake) await yieldName(tx, namesake.id);
+  await storeLabel(tx, label);
+  if (namesake && (await readLabelCopies(tx, [namesake.id])).size === 0) {
+    await storeLabel(tx, { ...namesake, mergedInto: label.id });
+    await removeOps(tx, [namesake.id]);
+  }
+}
+
+/** Takes the stamps that the server gave to what was sent. All else comes with the next changes. */
+export async function receiveLabelAnswer(
+  tx: Transaction,
+  answer: LabelRecord,
+  sent: LabelRecord,
+): Promise<void> {
+  const [local] = await readLabels(tx, [sent.id]);
+  if (!isLive(local)) return;
+  const stamps = { ...local.stamps };
+  for (const key of FIELDS) {
+    const taken = stamps[key] === sent.stamps[key] && answer[key] === sent[key];
+    if (taken) stamps[key] = answer.stamps[key] ?? stamps[key];
+  }
+  const restamped = { ...local, stamps };
+  if (!sameFields(local, restamped)) await storeLive(tx, restamped);
+  if (sameFields(local, sent)) await markLabels(tx, [sent.id], false);
+}
+
+/** Resolves to whether images that were read earlier lost a label that they turn out to have. */
+export async function receiveLabels(tx: Transaction, records: LabelRecord[]): Promise<boolean> {
+  const ids = records.map(({ id }) => id);
+  const locals = new Map((await readLabels(tx, ids)).map((label) => [label.id, label]));
+  const heardOf = await readLabelCopies(tx, ids);
+  const deletedHere = (id: string): boolean => {
+    const local = locals.get(id);
+    return !!local?.deletedAt && !local.mergedInto;
+  };
+  await markLabels(tx, ids, false);
+
+  for (const remote of records.filter(isLive)) {
+    const local = locals.get(remote.id);
+    if (deletedHere(remote.id)) {
+      await addDeleteOps(tx, "label", [remote.id]);
+      continue;
+    }
+    // A merge that a restored server no longer knows of is undone, for it to decide again.
+    const merged = local
+      ? mergeLabel({ ...local, deletedAt: null, mergedInto: null }, remote)
+      : remote;
+    if (!local || !isLive(local) || !sameFields(local, merged)) await storeLive(tx, merged);
+    if (sameFields(merged, remote)) continue;
+    await markLabels(tx, [remote.id], true);
+    await addLabelOps(tx, among([remote.id]));
+  }
+
+  const gone = records.filter((label) => !isLive(label));
+  const heirs = new Map(gone.map(({ id, mergedInto }) => [id, mergedInto]));
+  const lastHeir = (id: string): string => {
+    const next = heirs.get(id);
+    return next ? lastHeir(next) : id;
+  };
+  for (const label of gone) {
+    await storeLabel(tx, { ...label, mergedInto: label.mergedInto && lastHeir(label.mergedInto) });
+  }
+  await removeOps(tx, [...heirs.keys()]);
+  await reclaimNames(tx);
+
+  return records.some(({ id, mergedInto }) =>
+    locals.has(id) ? mergedInto && deletedHere(id) : heardOf.has(id),
+  );
+}

@@ -1,0 +1,38 @@
+// Bringing an image together with the server's copy of it.
+import { IMAGE_FIELDS, type FieldStamps, type ImageEdit } from "../../contract/images";
+import { editFrom, mergeImage, mergeLinks, type ImageState } from "../../contract/merge";
+
+function fingerprint(image: ImageState): string {
+  const fields = IMAGE_FIELDS.map((name) => [image[name], image.stamps[name]]);
+  return JSON.stringify([fields, mergeLinks([], image.links)]);
+}
+
+export function sameState(one: ImageState, other: ImageState): boolean {
+  return fingerprint(one) === fingerprint(other);
+}
+
+/** Whether the server would learn anything from this edit. */
+export function addsTo(remote: ImageState, edit: ImageEdit): boolean {
+  return !sameState(mergeImage(remote, edit), remote);
+}
+
+/**
+ * Last write wins, except that the answer to an edit replaces whatever still stands as it was sent.
+ * That is how a device with a fast clock learns the stamps that the server gave its writes.
+ */
+export function reconcile<Image extends ImageState>(
+  local: Image,
+  remote: ImageState,
+  sent?: ImageEdit,
+): Image {
+  if (!sent) return mergeImage(local, editFrom(remote));
+
+  const stamps: FieldStamps = { ...local.stamps };
+  for (const name of IMAGE_FIELDS) {
+    const asSent = name in sent && stamps[name] === (sent.stamps?.[name] ?? sent.updatedAt);
+    if (asSent && remote.stamps[name]) delete stamps[name];
+  }
+  const sentAt = new Map(sent.links?.map(({ labelId, updatedAt }) => [labelId, updatedAt]));
+  const links = local.links.filter(({ labelId, updatedAt }) => sentAt.get(labelId) !== updatedAt);
+  return mergeImage({ ...local, stamps, links }, editFrom(remote));
+}

@@ -1,0 +1,90 @@
+// Uploading an image's thumbnail, and its original from wherever the last try stopped.
+import type { UploadState } from "../../contract/images";
+import { hasStatus } from "../api/error";
+import type { BackupApi } from "../api/types";
+import type { Database } from "../db/database";
+import { readImages, setImageFiles } from "../db/images";
+import type { StoredImage } from "../db/imageTypes";
+import { addRecordOps, among } from "../db/pendingOps";
+import { markLost, markThumbSettled, readImageCopy, setRemoteKey } from "../db/serverCopies";
+import { logError } from "../device/errorLog";
+import { fileSize } from "../device/files";
+import { CannotSend } from "./retry";
+
+/** The most that a dropped connection costs, and the most of a file that is in memory at once. */
+export const PIECE_BYTES = 1_000_000;
+
+type OnProgress = (fraction: number) => void;
+
+async function sendThumb(db: Database, api: BackupApi, image: StoredImage): Promise<void> {
+  const { id, thumbPath: path, originalPath } = image;
+  const length = path === null ? null : await fileSize(path);
+  if (path === null || length === null) {
+    const thumbState = originalPath === null ? "remote" : "due";
+    await db.write((tx) => setImageFiles(tx, id, { thumbPath: null, thumbState }));
+    return;
+  }
+  await api.upload(id, "thumb", { path, offset: 0, length }).catch((error: unknown) => {
+    if (!hasStatus(error, 400, 413)) throw error;
+    logError("Uploading a thumbnail", error);
+  });
+  await db.write((tx) => markThumbSettled(tx, id));
+}
+
+async function sendOriginal(
+  api: BackupApi,
+  { id, bytes }: StoredImage,
+  path: string,
+  onProgress: OnProgress,
+): Promise<string> {
+  const size = await fileSize(path);
+  if (size === null) throw new CannotSend("The original is missing from this device.");
+  if (size !== bytes) throw new CannotSend("The original has changed since it was archived.");
+
+  let state: UploadState =
+    bytes > PIECE_BYTES ? await api.uploadState(id) : { received: 0, remoteKey: null };
+  while (state.remoteKey === null) {
+    // A server that holds every byte but has no key was stopped while checking them.
+    const offset = state.received < bytes ? state.received : 0;
+    const length = Math.min(PIECE_BYTES, bytes - offset);
+    onProgress(offset / bytes);
+    state = await api.upload(
+      id,
+      "original",
+      { path, offset, length },
+      {
+        onProgress: (fraction) => onProgress((offset + fraction * length) / bytes),
+      },
+    );
+    const advanced = state.received > offset && state.received < bytes;
+    if (state.remoteKey === null && !advanced) throw new Error("The server did not take the file.");
+  }
+  return state.remoteKey;
+}
+
+export async function sendFiles(
+  db: Database,
+  api: BackupApi,
+  id: string,
+  onProgress: OnProgress,
+): Promise<void> {
+  const [image] = await readImages(db, [id]);
+  const { confirmed, hasThumb } = await readImageCopy(db, id);
+  if (!image || !confirmed) return;
+  try {
+    if (!hasThumb && image.thumbState === "made") await sendThumb(db, api, image);
+    if (image.remoteKey === null && image.originalPath !== null) {
+      const remoteKey = await sendOriginal(api, image, image.originalPath, onProgress);
+      await db.write((tx) => setRemoteKey(tx, id, remoteKey));
+    }
+  } catch (error) {
+    // The server has lost the record, or deleted it. Sending it again settles which.
+    if (hasStatus(error, 404)) {
+      await db.write(async (tx) => {
+        await markLost(tx, id);
+        await addRecordOps(tx, among([id]));
+      });
+    }
+    throw error;
+  }
+}

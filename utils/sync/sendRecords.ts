@@ -1,0 +1,112 @@
+// Sending an image's record or a label. Each request is read from the archive just before it goes.
+import { FACT_NAMES, type ImageEdit, type OriginalFacts } from "../../contract/images";
+import type { LabelRecord } from "../../contract/labels";
+import { hasStatus } from "../api/error";
+import type { BackupApi } from "../api/types";
+import type { Database, Transaction } from "../db/database";
+import { readImages } from "../db/images";
+import { readLabels } from "../db/labels";
+import type { PendingOp } from "../db/opTurns";
+import {
+  markImageSent,
+  markLabels,
+  markLost,
+  readImageCopy,
+  readLabelCopies,
+} from "../db/serverCopies";
+import { readBackup } from "../db/syncSettings";
+import { labelsNamedBy, outgoing } from "./outgoing";
+import { receiveAnswer } from "./receiveImages";
+import { receiveLabelAnswer } from "./receiveLabels";
+
+interface ImageRequest {
+  edit: ImageEdit;
+  /** Given if the server may not have the image yet. */
+  facts?: OriginalFacts;
+}
+
+/** The first of these labels that the server lacks in its present form. */
+async function prepareLabel(tx: Transaction, ids: string[]): Promise<LabelRecord | undefined> {
+  if (ids.length === 0) return undefined;
+  const behind = await readLabelCopies(tx, ids);
+  const lacking = await readLabels(
+    tx,
+    ids.filter((id) => behind.get(id) !== false),
+  );
+  const label = lacking.find(({ deletedAt }) => !deletedAt);
+  if (label) await markLabels(tx, [label.id], true);
+  return label;
+}
+
+/** Labels go first, or another device could read an image that names one it has never seen. */
+async function prepareImage(
+  tx: Transaction,
+  id: string,
+): Promise<ImageRequest | LabelRecord | undefined> {
+  const [image] = await readImages(tx, [id]);
+  const due = image && (await outgoing(tx, image));
+  if (!due) return undefined;
+  const label = await prepareLabel(tx, labelsNamedBy(due.edit));
+  if (label) return label;
+
+  const { confirmed } = await readImageCopy(tx, id);
+  await markImageSent(tx, id, image.labId !== null);
+  if (confirmed || !due.whole) return { edit: due.edit };
+  const facts = Object.fromEntries(FACT_NAMES.map((name) => [name, image[name]]));
+  return { edit: due.edit, facts: facts as Pick<OriginalFacts, (typeof FACT_NAMES)[number]> };
+}
+
+async function putLabel(db: Database, api: BackupApi, label: LabelRecord): Promise<void> {
+  const { id, deletedAt: _deletedAt, mergedInto: _mergedInto, ...submission } = label;
+  const answer = await api.putLabel(id, submission);
+  await db.write((tx) => receiveLabelAnswer(tx, answer, label));
+}
+
+async function putImage(
+  db: Database,
+  api: BackupApi,
+  id: string,
+  { edit, facts }: ImageRequest,
+): Promise<void> {
+  const answer = await (facts ? api.putImage(id, { ...facts, ...edit }) : api.patchImage(id, edit));
+  await db.write((tx) => receiveAnswer(tx, answer, edit));
+}
+
+async function sendImage(db: Database, api: BackupApi, id: string): Promise<void> {
+  const request = await db.write((tx) => prepareImage(tx, id));
+  if (!request) return;
+  if (!("edit" in request)) {
+    await putLabel(db, api, request);
+    return sendImage(db, api, id);
+  }
+  try {
+    await putImage(db, api, id, request);
+  } catch (error) {
+    if (hasStatus(error, 404) && !request.facts) {
+      await db.write((tx) => markLost(tx, id));
+      return sendImage(db, api, id);
+    }
+    // The post stays refused, but that must not keep the image out of the backup.
+    const { labId, ...edit } = request.edit;
+    if (hasStatus(error, 403) && labId && (await readBackup(db)).on) {
+      await putImage(db, api, id, { ...request, edit });
+    }
+    throw error;
+  }
+}
+
+export async function sendRecord(db: Database, api: BackupApi, op: PendingOp): Promise<void> {
+  const { kind, entity, entityId: id } = op;
+  if (kind === "delete") {
+    await (entity === "image" ? api.deleteImage(id) : api.deleteLabel(id)).catch(
+      (error: unknown) => {
+        if (!hasStatus(error, 404)) throw error;
+      },
+    );
+  } else if (entity === "image") {
+    await sendImage(db, api, id);
+  } else {
+    const label = await db.write((tx) => prepareLabel(tx, [id]));
+    if (label) await putLabel(db, api, label);
+  }
+}

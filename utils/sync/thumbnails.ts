@@ -1,0 +1,50 @@
+// Fetching the thumbnails of images that came from the server.
+import pLimit from "p-limit";
+import { hasStatus } from "../api/error";
+import { thumbPathFor } from "../archive/paths";
+import { setImageFiles } from "../db/images";
+import { thumbsToFetch } from "../db/serverCopies";
+import { removeFile } from "../device/files";
+import type { Link } from "./link";
+
+const THUMBS_PER_WRITE = 48;
+const THUMBS_AT_ONCE = 4;
+
+async function fetchThumbBatch({ archive, api }: Link, ids: string[]): Promise<void> {
+  const pathOf = (id: string): string => thumbPathFor(archive.id, id);
+  const fewAtOnce = pLimit(THUMBS_AT_ONCE);
+  const outcomes = await Promise.allSettled(
+    ids.map((id) => fewAtOnce(() => api.download(id, "thumb", pathOf(id)))),
+  );
+  await archive.db.write(async (tx) => {
+    for (const id of ids.filter((_id, index) => outcomes[index].status === "fulfilled")) {
+      const kept = await setImageFiles(tx, id, { thumbPath: pathOf(id), thumbState: "made" });
+      if (!kept) await removeFile(pathOf(id));
+    }
+  });
+  for (const outcome of outcomes) {
+    if (outcome.status === "rejected" && !hasStatus(outcome.reason, 404)) throw outcome.reason;
+  }
+}
+
+/** Newest first. One that fails is left for the next time, and keeps no other from arriving. */
+export async function fetchThumbnails(link: Link): Promise<void> {
+  let failure: unknown;
+  try {
+    for (let below = Number.MAX_SAFE_INTEGER; !link.signal.aborted;) {
+      const batch = await thumbsToFetch(link.archive.db, below, THUMBS_PER_WRITE);
+      if (batch.length === 0) break;
+      link.report({ receiving: true });
+      below = batch[batch.length - 1].place;
+      await fetchThumbBatch(
+        link,
+        batch.map(({ id }) => id),
+      ).catch(async (error: unknown) => {
+        if (!(await link.brokenBy(error))) failure = error;
+      });
+    }
+  } finally {
+    link.report({ receiving: false });
+  }
+  if (failure) throw failure;
+}
