@@ -4,6 +4,7 @@ import type { Comment } from "../../contract/labs";
 import { useAction } from "../../hooks/useAction";
 import { useWorkspace } from "../../hooks/useStore";
 import { confirm } from "../../utils/device/confirm";
+import { confirmDiscard } from "../../utils/device/discard";
 import { deleteComment, editComment } from "../../utils/labs/actions";
 import { Button } from "../Button";
 import { ErrorText } from "../ErrorText";
@@ -38,8 +39,7 @@ export function CommentSheet({ comment, editable, onClose }: Props): ReactNode {
   }
 
   async function close(): Promise<void> {
-    const question = { title: "Discard your changes?", yes: "Discard", no: "Keep editing" };
-    if (!changed || (await confirm({ ...question, destructive: true }))) onClose();
+    if (!changed || (await confirmDiscard())) onClose();
   }
 
   const footer = (

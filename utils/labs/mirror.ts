@@ -32,6 +32,12 @@ export function mirrorOf(workspace: Workspace): Mirror {
   return mirror;
 }
 
+/** Most polls do, and then cost no write. */
+function bringsNothing(page: Feed): boolean {
+  const lists = [page.images, page.comments, page.removedImageIds, page.removedCommentIds];
+  return !page.more && !page.restarted && lists.every(({ length }) => length === 0);
+}
+
 function createMirror(db: Database, account: Account): Mirror {
   const { api } = account;
   const inLane = createLanes();
@@ -60,7 +66,7 @@ function createMirror(db: Database, account: Account): Mirror {
       const since = await readFeedCursor(db, labId);
       if (since === undefined) return;
       const page = await api.feed(labId, since);
-      if (page.cursor === since && !page.restarted) return;
+      if (since !== null && bringsNothing(page)) return;
       const arrivals = await db.write((tx) => applyFeed(tx, labId, since, page));
       for (const watcher of watchers) await watcher.onPage(labId, page, arrivals);
       more = page.more;

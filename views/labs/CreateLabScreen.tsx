@@ -1,5 +1,98 @@
-import type { ReactNode } from "react";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { FormikProvider, useFormik } from "formik";
+import { useState, type ReactNode } from "react";
+import { YStack } from "tamagui";
+import { Button } from "../../components/Button";
+import { ChoiceRow } from "../../components/ChoiceRow";
+import { Page } from "../../components/Page";
+import { Section } from "../../components/Section";
+import { ServerError } from "../../components/ServerError";
+import { Text } from "../../components/Text";
+import type { Lab, LabFields } from "../../contract/labs";
+import { labSchema } from "../../contract/labSchemas";
+import { useAction } from "../../hooks/useAction";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
+import { useWorkspace } from "../../hooks/useStore";
+import { createLab } from "../../utils/labs/actions";
+import { JoinCode } from "./JoinCode";
+import { LabTextFields } from "./LabTextFields";
+import { NeedsAccount } from "./NeedsAccount";
+
+const VISIBILITIES = [
+  { value: "shared", title: "Shared", subtitle: "Others join with a four-digit code" },
+  { value: "private", title: "Private", subtitle: "Only you" },
+] as const;
 
 export function CreateLabScreen(): ReactNode {
-  return null;
+  const [created, setCreated] = useState<Lab>();
+  return (
+    <NeedsAccount>
+      {created ? <Created lab={created} /> : <LabForm onCreated={setCreated} />}
+    </NeedsAccount>
+  );
+}
+
+function LabForm({ onCreated }: { onCreated: (lab: Lab) => void }): ReactNode {
+  const workspace = useWorkspace();
+  const create = useAction(
+    "Creating a lab",
+    async (fields: LabFields) => onCreated(await createLab(workspace, labSchema.cast(fields))),
+    { inline: true },
+  );
+  const formik = useFormik<LabFields>({
+    initialValues: { name: "", description: "", visibility: "shared" },
+    validationSchema: labSchema,
+    onSubmit: (fields) => create.run(fields),
+  });
+  const { name, description, visibility } = formik.values;
+  useAskBeforeLeaving(name !== "" || description !== "");
+
+  return (
+    <FormikProvider value={formik}>
+      <Page>
+        <LabTextFields />
+        <YStack role="radiogroup" aria-label="Visibility">
+          <Section title="Visibility">
+            {VISIBILITIES.map(({ value, ...words }) => (
+              <ChoiceRow
+                key={value}
+                {...words}
+                chosen={visibility === value}
+                onPress={() => void formik.setFieldValue("visibility", value)}
+              />
+            ))}
+          </Section>
+        </YStack>
+        <ServerError doing="Creating a lab" error={create.error} />
+        <Button label="Create" busy={create.busy} onPress={formik.submitForm} />
+      </Page>
+    </FormikProvider>
+  );
+}
+
+function Created({ lab: { id, name, joinCode } }: { lab: Lab }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Page>
+      <YStack paddingTop="$5" gap="$2">
+        <Text kind="title" role="heading" aria-level={2} textAlign="center">
+          {name} is ready
+        </Text>
+        <Text color="$quiet" textAlign="center">
+          {joinCode === null
+            ? "Only you can see it. You can share it later in its settings."
+            : "Give this code to whoever should join. You can change it or lock joining later."}
+        </Text>
+      </YStack>
+      {joinCode !== null && (
+        <Section>
+          <JoinCode code={joinCode} locked={false} />
+        </Section>
+      )}
+      <Button
+        label="Open lab"
+        onPress={() => navigation.dispatch(StackActions.replace("LabDetail", { id }))}
+      />
+    </Page>
+  );
 }

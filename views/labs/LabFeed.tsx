@@ -1,0 +1,87 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { FlatList } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "../../components/Button";
+import { Loading } from "../../components/Loading";
+import { ReadFailed } from "../../components/ReadFailed";
+import { StateMessage } from "../../components/StateMessage";
+import { COLUMN_WIDTH } from "../../constants/layout";
+import type { Lab } from "../../contract/labs";
+import { can } from "../../contract/roles";
+import { useNow } from "../../hooks/useNow";
+import { useObservable } from "../../hooks/useObservable";
+import { online } from "../../utils/device/network";
+import { useFeedBegunQuery, usePostsInfiniteQuery } from "../../utils/store/labs";
+import { PostRow } from "./PostRow";
+
+export function LabFeed({ lab }: { lab: Lab }): ReactNode {
+  const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetching } =
+    usePostsInfiniteQuery(lab.id);
+  const posts = useMemo(() => currentData?.pages.flat(), [currentData]);
+  const { bottom } = useSafeAreaInsets();
+  const now = useNow();
+
+  // A page that is asked for during a refresh would be dropped, so the wish is kept until then.
+  const [endSeenAt, setEndSeenAt] = useState<number>();
+  const wantsMore = hasNextPage && !isFetching && endSeenAt === posts?.length;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage();
+  }, [wantsMore, fetchNextPage]);
+
+  if (error) return <ReadFailed error={error} onRetry={refetch} />;
+  if (!posts) return <Loading />;
+  if (posts.length === 0) return <EmptyFeed lab={lab} />;
+  return (
+    <FlatList
+      data={posts}
+      extraData={now}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <PostRow {...item} now={now} />}
+      onEndReached={() => setEndSeenAt(posts.length)}
+      windowSize={7}
+      contentContainerStyle={{
+        alignSelf: "center",
+        width: "100%",
+        maxWidth: COLUMN_WIDTH,
+        padding: 16,
+        paddingBottom: 16 + bottom,
+        gap: 8,
+      }}
+    />
+  );
+}
+
+function EmptyFeed({ lab }: { lab: Lab }): ReactNode {
+  const navigation = useNavigation();
+  const { currentData: begun } = useFeedBegunQuery(lab.id);
+  const connected = useObservable(online);
+
+  if (!begun && connected) return <Loading label="Loading the lab's images" />;
+  if (!begun) {
+    return (
+      <StateMessage
+        icon="cloud-offline-outline"
+        title="This lab has not loaded yet"
+        message="Its images will appear once you have a connection."
+      />
+    );
+  }
+  const mayPost = can(lab.role, "post");
+  const toCapture = StackActions.popTo("Tabs", { screen: "Capture" });
+  return (
+    <StateMessage
+      icon="images-outline"
+      title="Nothing posted yet"
+      message={
+        mayPost
+          ? "Choose this lab when you save a shot, or move an image here from your archive."
+          : "What members post will appear here, for you to read and comment on."
+      }
+    >
+      {mayPost && (
+        <Button icon="aperture" label="Capture" onPress={() => navigation.dispatch(toCapture)} />
+      )}
+    </StateMessage>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { YStack } from "tamagui";
+import { Button } from "../../components/Button";
+import { ChoiceRow } from "../../components/ChoiceRow";
+import { ErrorText } from "../../components/ErrorText";
+import { Section } from "../../components/Section";
+import { Sheet } from "../../components/Sheet";
+import type { Member } from "../../contract/labs";
+import { useAction } from "../../hooks/useAction";
+import { useWorkspace } from "../../hooks/useStore";
+import { confirm } from "../../utils/device/confirm";
+import { changeMember } from "../../utils/labs/actions";
+import { ROLE_NAMES } from "../../utils/labs/wording";
+
+const ROLES = [
+  { role: "member", may: "Posts images and comments" },
+  { role: "viewer", may: "Reads and comments only" },
+] as const;
+
+interface Props {
+  labId: string;
+  member: Member;
+  onClose: () => void;
+}
+
+export function MemberSheet({ labId, member, onClose }: Props): ReactNode {
+  const workspace = useWorkspace();
+  const change = useAction(
+    "Managing a member",
+    async (role: (typeof ROLES)[number]["role"] | null) => {
+      await changeMember(workspace, labId, member.userId, role);
+      onClose();
+    },
+    { inline: true },
+  );
+
+  async function remove(): Promise<void> {
+    const sure = await confirm({
+      title: `Remove ${member.displayName}?`,
+      message: "Their images stay in the lab. They can join again only with a new code.",
+      yes: "Remove",
+      destructive: true,
+    });
+    if (sure) await change.run(null);
+  }
+
+  return (
+    <Sheet title={member.displayName} onClose={onClose}>
+      <YStack role="radiogroup" aria-label="Role">
+        <Section title="Role">
+          {ROLES.map(({ role, may }) => (
+            <ChoiceRow
+              key={role}
+              title={ROLE_NAMES[role]}
+              subtitle={may}
+              chosen={member.role === role}
+              disabled={change.busy}
+              onPress={() => void change.run(role)}
+            />
+          ))}
+        </Section>
+      </YStack>
+      <ErrorText message={change.error} />
+      <Button tone="red" label="Remove from lab" disabled={change.busy} onPress={remove} />
+    </Sheet>
+  );
+}
