@@ -34,13 +34,13 @@ export interface Database extends Reader {
 export async function openDatabase(name: string): Promise<Database> {
   const connection = await openDatabaseAsync(name);
   try {
-    // The cache grows only as it is used, up to the search text of 100,000 images.
-    // Exclusive locking lets a browser, which has no shared memory for SQLite, use the WAL too.
+    // Exclusive locking lets a browser, which has no shared memory for SQLite, use the WAL too,
+    // if it is set before the first read. The cache can grow to the search text of 100,000 images.
     // On iOS only fullfsync reaches the flash.
     await connection.execAsync(`
+      PRAGMA locking_mode = EXCLUSIVE;
       PRAGMA page_size = 16384;
       PRAGMA cache_size = -65536;
-      PRAGMA locking_mode = EXCLUSIVE;
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
       PRAGMA fullfsync = ON;
