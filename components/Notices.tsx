@@ -13,7 +13,7 @@ const dismiss = (): void => notice.set(null);
 
 export function Notices(): ReactNode {
   const current = useObservable(notice);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!current) return;
@@ -23,13 +23,13 @@ export function Notices(): ReactNode {
   }, [current]);
 
   if (!current) return null;
-  const { text, failure, action } = current;
+  const { text, failure, action, atTop } = current;
   return (
     <YStack
       position="absolute"
       left="$3"
       right="$3"
-      bottom={bottom + TAB_BAR_HEIGHT + 12}
+      {...(atTop ? { top: top + 8 } : { bottom: bottom + TAB_BAR_HEIGHT + 12 })}
       alignItems="center"
       pointerEvents="box-none"
     >
@@ -46,7 +46,7 @@ export function Notices(): ReactNode {
         backgroundColor={failure ? "$redFill" : "$bar"}
         boxShadow="0 4px 16px rgba(0,0,0,0.2)"
         y={0}
-        enterStyle={{ y: 16 }}
+        enterStyle={{ y: atTop ? -16 : 16 }}
         transition="settle"
       >
         <Text kind="small" flex={1} paddingVertical="$2" color={failure ? "$redText" : "$text"}>

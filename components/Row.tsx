@@ -11,6 +11,8 @@ export interface RowProps extends Pick<
   title: string;
   subtitle?: string;
   icon?: IconName;
+  /** In place of an icon. */
+  start?: ReactNode;
   /** A bold title, as a list of named things has. */
   strong?: boolean;
   destructive?: boolean;
@@ -20,10 +22,11 @@ export interface RowProps extends Pick<
 }
 
 export function Row(props: RowProps): ReactNode {
-  const { title, subtitle, icon, strong, destructive, end, onPress, ...touch } = props;
+  const { title, subtitle, icon, start, strong, destructive, end, onPress, ...touch } = props;
   const content = (
     <XStack minHeight={52} paddingHorizontal="$4" paddingVertical="$2" gap="$3" alignItems="center">
       {icon && <Icon name={icon} color={destructive ? "redText" : "quiet"} />}
+      {start}
       <YStack flex={1}>
         <Text kind={strong ? "strong" : undefined} color={destructive ? "$redText" : "$text"}>
           {title}

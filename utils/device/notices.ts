@@ -1,9 +1,11 @@
-// The one short message shown above the tab bar.
+// The one short message shown over the screen.
 import { observable } from "./observable";
 
 export interface Notice {
   text: string;
   failure?: boolean;
+  /** For news that the user did not ask for, which must not cover the shutter or a text box. */
+  atTop?: boolean;
   action?: { label: string; onPress: () => void };
   /** How long it stays, if not the usual few seconds. */
   durationMs?: number;
