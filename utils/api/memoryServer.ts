@@ -48,15 +48,9 @@ function copyTables(from?: MemoryTables): MemoryTables {
 
 export function createMemoryServer({ now = () => Date.now(), pageSize = 500 } = {}): MemoryServer {
   let changes = 0;
-  const state = {
-    ...copyTables(),
-    now,
-    nextChange: () => ++changes,
-    get labs(): MemoryLabs {
-      return labs;
-    },
-  };
-  const labs = createMemoryLabs(state);
+  // The labs part and the state that it works on each hold the other.
+  const state = { ...copyTables(), now, nextChange: () => ++changes } as MemoryServer["state"];
+  state.labs = createMemoryLabs(state);
 
   function connect(connection: Omit<Connection, "serverUrl">): Api {
     const caller: Caller = () => {
@@ -69,7 +63,7 @@ export function createMemoryServer({ now = () => Date.now(), pageSize = 500 } = 
       ...imageCalls(state, caller),
       ...labelCalls(state, caller),
       ...fileCalls(state, caller),
-      ...labs.calls(caller),
+      ...state.labs.calls(caller),
       changes: async (since) => changesSince(state, caller().id, since, pageSize),
     };
 

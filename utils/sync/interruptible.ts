@@ -5,16 +5,19 @@ export type SyncApi = BackupApi & Pick<AccountApi, "ping">;
 
 /** The same calls, which end without an answer as soon as the signal is aborted. */
 export function interruptible(api: SyncApi, signal: AbortSignal): SyncApi {
+  const unanswered = new Set<() => void>();
+  signal.addEventListener("abort", () => unanswered.forEach((giveUp) => giveUp()));
+
   const guard =
     <Args extends unknown[], Answer>(call: (...args: Args) => Promise<Answer>) =>
     (...args: Args): Promise<Answer> =>
       new Promise((resolve, reject) => {
         const giveUp = (): void => reject(new ApiError(null));
         if (signal.aborted) return giveUp();
-        signal.addEventListener("abort", giveUp);
+        unanswered.add(giveUp);
         void call(...args)
           .then(resolve, reject)
-          .finally(() => signal.removeEventListener("abort", giveUp));
+          .finally(() => unanswered.delete(giveUp));
       });
 
   return {
@@ -27,7 +30,7 @@ export function interruptible(api: SyncApi, signal: AbortSignal): SyncApi {
     changes: guard(api.changes),
     uploadState: guard(api.uploadState),
     upload: guard((id, part, piece, transfer?) =>
-      api.upload(id, part, piece, { ...transfer, signal }),
+      api.upload(id, part, piece, { signal, ...transfer }),
     ),
     download: guard((id, part, path) => api.download(id, part, path, signal)),
   };

@@ -44,20 +44,16 @@ export async function receiveLabelAnswer(
   if (sameFields(local, sent)) await markLabels(tx, [sent.id], false);
 }
 
-/** Resolves to whether images that were read earlier lost a label that they turn out to have. */
+/** Resolves to whether one of them comes late: an image that named it was stored without it. */
 export async function receiveLabels(tx: Transaction, records: LabelRecord[]): Promise<boolean> {
   const ids = records.map(({ id }) => id);
   const locals = new Map((await readLabels(tx, ids)).map((label) => [label.id, label]));
   const heardOf = await readLabelCopies(tx, ids);
-  const deletedHere = (id: string): boolean => {
-    const local = locals.get(id);
-    return !!local?.deletedAt && !local.mergedInto;
-  };
   await markLabels(tx, ids, false);
 
   for (const remote of records.filter(isLive)) {
     const local = locals.get(remote.id);
-    if (deletedHere(remote.id)) {
+    if (local?.deletedAt && !local.mergedInto) {
       await addDeleteOps(tx, "label", [remote.id]);
       continue;
     }
@@ -72,18 +68,11 @@ export async function receiveLabels(tx: Transaction, records: LabelRecord[]): Pr
   }
 
   const gone = records.filter((label) => !isLive(label));
-  const heirs = new Map(gone.map(({ id, mergedInto }) => [id, mergedInto]));
-  const lastHeir = (id: string): string => {
-    const next = heirs.get(id);
-    return next ? lastHeir(next) : id;
-  };
-  for (const label of gone) {
-    await storeLabel(tx, { ...label, mergedInto: label.mergedInto && lastHeir(label.mergedInto) });
-  }
-  await removeOps(tx, [...heirs.keys()]);
-  await reclaimNames(tx);
-
-  return records.some(({ id, mergedInto }) =>
-    locals.has(id) ? mergedInto && deletedHere(id) : heardOf.has(id),
+  for (const label of gone) await storeLabel(tx, label);
+  await removeOps(
+    tx,
+    gone.map(({ id }) => id),
   );
+  await reclaimNames(tx);
+  return ids.some((id) => heardOf.has(id) && !locals.has(id));
 }

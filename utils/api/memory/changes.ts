@@ -1,6 +1,5 @@
 import type { Changes } from "../../../contract/changes";
 import { newId } from "../../device/ids";
-import { withLiveLabels } from "./labels";
 import type { MemoryState } from "./state";
 
 export function changesSince(
@@ -21,7 +20,7 @@ export function changesSince(
     labels: [...state.labels.values()]
       .filter(({ ownerId, change }) => ownerId === userId && change > after)
       .map(({ record }) => record),
-    images: images.slice(0, pageSize).map(({ record }) => withLiveLabels(state, userId, record)),
+    images: images.slice(0, pageSize).map(({ record }) => record),
     cursor,
     more,
     restarted: reached === undefined,

@@ -37,7 +37,7 @@ export function imageCalls(
   function applyEdit(held: ImageRecord, edit: ImageEdit): ImageRecord {
     if (held.deletedAt) return held;
     const { id: userId, displayName } = caller();
-    const record = withLiveLabels(state, held.ownerId, mergeImage(held, edit, state.now()));
+    const record = mergeImage(held, withLiveLabels(state, held.ownerId, edit), state.now());
     const posted = record.labId !== null && record.labId !== held.labId;
     if (posted && !can(state.labs.roleIn(record.labId, userId), "post")) {
       throw refusal("cannotPost");

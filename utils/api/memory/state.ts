@@ -20,7 +20,7 @@ export interface MemoryTables {
   /** Token to user id. */
   tokens: Map<string, string>;
   images: Map<string, MemoryImage>;
-  /** Image id to owner id, for deletes that came before their record. */
+  /** Image or label id to owner id, for deletes that came before their record. */
   deletedEarly: Map<string, string>;
   /** By owner id and label id. */
   labels: Map<string, { ownerId: string; record: LabelRecord; change: number }>;
