@@ -1,4 +1,5 @@
 // What a phone's own decoders give: upright, 8 bits a channel, and on Android no TIFF.
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 import { Platform } from "react-native";
@@ -26,22 +27,24 @@ export function readBitmap(file: Uint8Array): Pixels {
   return { data, raw: { width, height, channels: 3 } };
 }
 
-async function readHeic(bytes: Buffer): Promise<Pixels> {
-  const { HeifDecoder } = require("libheif-js/wasm-bundle");
-  const [image] = new HeifDecoder().decode(new Uint8Array(bytes));
-  const raw = { width: image.get_width(), height: image.get_height(), channels: 4 as const };
-  const data = new Uint8ClampedArray(raw.width * raw.height * 4);
-  await new Promise((done) => image.display({ data, ...raw }, done));
-  return { data: Buffer.from(data.buffer), raw };
+/** libheif runs in a process of its own, since it cannot load beside React Native's globals. */
+function readHeic(input: Buffer): Pixels {
+  const script = `
+    const { HeifDecoder } = require("libheif-js/wasm-bundle");
+    const [image] = new HeifDecoder().decode(fs.readFileSync(0));
+    const [width, height] = [image.get_width(), image.get_height()];
+    process.stdout.write(new Uint8Array(Uint32Array.of(width, height).buffer));
+    image.display({ data: Buffer.alloc(width * height * 4) }, ({ data }) => process.stdout.write(data));`;
+  const output = execFileSync(process.execPath, ["-e", script], { input, maxBuffer: Infinity });
+  const [width, height] = [output.readUInt32LE(0), output.readUInt32LE(4)];
+  return { data: output.subarray(8), raw: { width, height, channels: 4 } };
 }
 
 export async function decodeOnPhone(uri: string, edge?: number) {
   const bytes = fs.readFileSync(fileURLToPath(uri));
   const head = bytes.toString("latin1", 0, 12);
   if (/^(II|MM)/.test(head) && Platform.OS === "android") throw new Error("Failed to load");
-  const known = /^BM/.test(head)
-    ? readBitmap(bytes)
-    : /ftyphei/.test(head) && (await readHeic(bytes));
+  const known = /^BM/.test(head) ? readBitmap(bytes) : /ftyphei/.test(head) && readHeic(bytes);
   const source = known ? sharp(known.data, { raw: known.raw }) : sharp(bytes, { autoOrient: true });
   const { pages = 1, format } = await source.metadata();
   if (edge) source.resize(edge, edge, { fit: "inside", withoutEnlargement: true });

@@ -67,12 +67,10 @@ abstract class Entry {
   }
 
   async copy(to: Entry, { overwrite = false } = {}) {
-    await Promise.resolve();
     native(() => fs.cpSync(this.at, this.clear(to, overwrite), { recursive: true }));
   }
 
   async move(to: Entry, { overwrite = false } = {}) {
-    await Promise.resolve();
     const target = this.clear(to, overwrite);
     native(() => fs.renameSync(this.at, target));
     this.at = target;

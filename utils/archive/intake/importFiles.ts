@@ -8,8 +8,7 @@ import { newId } from "../../device/ids";
 import type { Archive } from "../archive";
 import { originalPathFor } from "../paths";
 import { examine } from "./examine";
-import { closeEntry, openEntry, recordImage } from "./journal";
-import { abandon } from "./recovery";
+import { abandonEntry, closeEntry, openEntry, recordImage } from "./journal";
 import { isDiskFull, readSpace } from "./space";
 import { underWay } from "./underWay";
 
@@ -108,7 +107,7 @@ async function store(archive: Archive, file: IncomingFile, facts: OriginalFacts)
       return true;
     });
   } finally {
-    await (isRecorded ? closeEntry : abandon)(archive, { id });
+    await (isRecorded ? closeEntry : abandonEntry)(archive, { id });
   }
   return isRecorded ? { id } : "duplicate";
 }

@@ -2,7 +2,7 @@
 // removed after the row, and any marker that outlives its work says what is left to finish.
 import { IMAGE_TYPES, type ImageMime, type OriginalFacts } from "../../../contract/images";
 import type { Transaction } from "../../db/database";
-import { insertImage } from "../../db/images";
+import { insertImage, readImages } from "../../db/images";
 import { createMarker, listFolder, removeFile } from "../../device/files";
 import { queueImages } from "../../sync/queue";
 import type { Archive } from "../archive";
@@ -41,6 +41,18 @@ export async function openEntries(archive: Archive): Promise<Entry[]> {
 export function possiblePaths(archive: Archive, { id }: Entry): string[] {
   const types = Object.keys(IMAGE_TYPES) as ImageMime[];
   return types.map((mime) => originalPathFor(archive.id, id, mime));
+}
+
+export async function isRecorded({ db }: Archive, { id }: Entry): Promise<boolean> {
+  return (await readImages(db, [id])).length > 0;
+}
+
+/** Ends an entry that cannot be finished. Its file goes too, unless its row was written after all. */
+export async function abandonEntry(archive: Archive, entry: Entry): Promise<void> {
+  if (!(await isRecorded(archive, entry))) {
+    for (const path of possiblePaths(archive, entry)) await removeFile(path);
+  }
+  await closeEntry(archive, entry);
 }
 
 /** Adds the row for a file that is already in its place. */

@@ -1,13 +1,12 @@
 // Finishes what an ended app or a full disk left between the camera and the row.
 import pLimit from "p-limit";
-import { readImages } from "../../db/images";
 import { logError } from "../../device/errorLog";
 import type { IncomingFile, LeftShot } from "../../device/fileTypes";
-import { fileSize, readFile, removeFile } from "../../device/files";
+import { fileSize, readFile } from "../../device/files";
 import { leftShots } from "../../device/incoming";
 import { isCutShort, typeOf } from "../../formats/describe";
 import type { Archive } from "../archive";
-import { closeEntry, openEntries, possiblePaths, type Entry } from "./journal";
+import { abandonEntry, isRecorded, openEntries, possiblePaths, type Entry } from "./journal";
 import { keepShot, type Press } from "./shot";
 import { isAnyUnderWay } from "./underWay";
 
@@ -27,28 +26,22 @@ export function recoverIntake(archive: Archive): Promise<void> {
     const left = leftShots();
 
     const waiting: Press[] = [];
-    const recorded = await readImages(
-      archive.db,
-      entries.map(({ id }) => id),
-    );
     for (const entry of entries) {
-      const { id, pressedAt } = entry;
-      if (recorded.some((image) => image.id === id)) await closeEntry(archive, entry);
-      else if (!pressedAt) await abandon(archive, entry);
-      else {
-        const stored = await storedFile(archive, entry);
-        if (stored) await keepShot(archive, { id, pressedAt }, stored);
-        else waiting.push({ id, pressedAt });
-      }
+      await finish(archive, entry).then((press) => press && waiting.push(press), report);
     }
-    if (waiting.length > 0) await claimLeftShots(archive, waiting, left);
-  }).catch((error: unknown) => logError("Recovering unfinished shots", error));
+    await claimLeftShots(archive, waiting, left);
+  }).catch(report);
 }
 
-/** For an import, whose source its owner still has, and for a press that gave no photo. */
-export async function abandon(archive: Archive, entry: Entry): Promise<void> {
-  for (const path of possiblePaths(archive, entry)) await removeFile(path);
-  await closeEntry(archive, entry);
+const report = (error: unknown): void => logError("Recovering an unfinished shot", error);
+
+/** Gives back a press whose photo never reached the archive's folder. */
+async function finish(archive: Archive, entry: Entry): Promise<Press | void> {
+  const { id, pressedAt } = entry;
+  // A half-done import is undone: its owner still has the file.
+  if (!pressedAt || (await isRecorded(archive, entry))) return abandonEntry(archive, entry);
+  const stored = await storedFile(archive, entry);
+  return stored ? keepShot(archive, { id, pressedAt }, stored) : { id, pressedAt };
 }
 
 async function storedFile(archive: Archive, entry: Entry): Promise<IncomingFile | null> {
@@ -79,5 +72,5 @@ async function claimLeftShots(archive: Archive, presses: Press[], left: LeftShot
     await keepShot(archive, own, file);
     waiting = waiting.filter((press) => press !== own);
   }
-  for (const press of waiting) await abandon(archive, press);
+  for (const press of waiting) await abandonEntry(archive, press);
 }

@@ -10,6 +10,7 @@ import { setting } from "../../device/settings";
 import type { Bytes, Size } from "../../formats/bytes";
 import type { Archive } from "../archive";
 import { thumbPathFor } from "../paths";
+import { isDiskFull } from "./space";
 
 const MOST_TRIES = 3;
 /** Decoded in full, a larger picture takes too much memory to share. */
@@ -38,6 +39,11 @@ async function draw(image: DueThumbnail): Promise<Bytes | null> {
   }
   setTries(image.id, tried + 1);
   const thumbnail = await drawThumbnail(image, thumbnailSize(image)).catch((error: unknown) => {
+    // A full disk is not the picture's fault.
+    if (isDiskFull(error)) {
+      setTries(image.id, tried);
+      throw error;
+    }
     logError("Making a thumbnail", error);
     return null;
   });
