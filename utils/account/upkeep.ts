@@ -1,17 +1,23 @@
 // What the app sees to for as long as it runs, whoever is or is not signed in.
 import { online } from "../device/network";
 import { clearOutbox } from "../device/share";
+import { tellBackupChoice } from "./backupChoice";
 import { revokeTokens } from "./signOut";
 
-const REVOKE_EVERY_MS = 60_000;
+const RETRY_MS = 60_000;
+
+/** Tells servers what they could not be told at the time. */
+function catchUp(): void {
+  void revokeTokens();
+  void tellBackupChoice();
+}
 
 /** Returns the way to stop. */
 export function keepDeviceTidy(): () => void {
-  const revoke = (): void => void revokeTokens();
   clearOutbox();
-  revoke();
-  const timer = setInterval(revoke, REVOKE_EVERY_MS);
-  const unsubscribe = online.subscribe(revoke);
+  catchUp();
+  const timer = setInterval(catchUp, RETRY_MS);
+  const unsubscribe = online.subscribe(catchUp);
   return () => {
     clearInterval(timer);
     unsubscribe();

@@ -9,7 +9,7 @@ export interface Verifier {
 }
 
 /** 8 MB. Hermes interprets JavaScript, so a server's cost would hold up sign-in for many seconds. */
-const COST = { N: 2 ** 13, r: 8, p: 1, dkLen: 32 };
+const COST = { N: 2 ** 13, r: 8, p: 1, dkLen: 32, asyncTick: 100 };
 
 export async function makeVerifier(password: string, salt = newId()): Promise<Verifier> {
   return { salt, hash: bytesToHex(await scryptAsync(password.normalize("NFKC"), salt, COST)) };

@@ -1,4 +1,5 @@
 import type { Reader } from "./database";
+import { listOf, raw, sql } from "./sql";
 
 export interface Totals {
   count: number;
@@ -10,14 +11,12 @@ export interface Totals {
 }
 
 /** Totals of these images, or of the whole archive. */
-export async function measureImages(db: Reader, ids?: readonly string[]): Promise<Totals> {
+export async function measureImages(db: Reader, ids?: string[]): Promise<Totals> {
   const [totals] = await db.all<Totals>(
-    `SELECT count(*) AS count, total(bytes) AS bytes,
-       count(*) FILTER (WHERE original_path IS NULL) AS remoteCount,
-       total(bytes) FILTER (WHERE original_path IS NULL) AS remoteBytes
-     FROM images
-     WHERE deleted_at IS NULL ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}`,
-    ids && [JSON.stringify(ids)],
+    ...sql`SELECT count(*) AS count, total(bytes) AS bytes,
+        count(*) FILTER (WHERE original_path IS NULL) AS remoteCount,
+        total(bytes) FILTER (WHERE original_path IS NULL) AS remoteBytes
+      FROM images WHERE deleted_at IS NULL AND ${ids ? sql`id IN ${listOf(ids)}` : raw("TRUE")}`,
   );
   return totals;
 }

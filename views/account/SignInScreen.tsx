@@ -8,6 +8,7 @@ import { Text } from "../../components/Text";
 import { useObservable } from "../../hooks/useObservable";
 import { session, signInPrompt } from "../../utils/account/session";
 import { startWithoutAccount } from "../../utils/account/signIn";
+import { betweenSessions } from "../../utils/account/workspace";
 import { forgetScreenAddress } from "../../utils/device/page";
 import { AccountForm } from "./AccountForm";
 
@@ -15,7 +16,11 @@ export function SignInScreen(): ReactNode {
   const prompt = useObservable(signInPrompt);
   const { top } = useSafeAreaInsets();
   const { resume } = prompt;
-  useEffect(forgetScreenAddress, []);
+  useEffect(() => {
+    forgetScreenAddress();
+    // A deleted account's photos go now, without waiting for the next session.
+    void betweenSessions(async () => {});
+  }, []);
 
   return (
     <YStack flex={1} paddingTop={top}>

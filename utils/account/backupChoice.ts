@@ -1,0 +1,29 @@
+// Each device decides for itself whether to back up. The server keeps the latest choice, which is
+// where the account's next device starts.
+import { createHttpApi } from "../api/httpApi";
+import type { Archive } from "../archive/archive";
+import { setting } from "../device/settings";
+import { setBackup } from "../sync/queue";
+import { session } from "./session";
+
+/** By archive, until the server has heard. */
+const untold = setting<Record<string, boolean>>("untoldBackupChoices", {});
+
+export async function chooseBackup(archive: Archive, on: boolean): Promise<void> {
+  await setBackup(archive, on);
+  untold.set({ ...untold.get(), [archive.id]: on });
+  void tellBackupChoice();
+}
+
+export async function tellBackupChoice(): Promise<void> {
+  const { archiveId = "", identity, token } = session.get() ?? {};
+  const backupOn = untold.get()[archiveId];
+  if (!identity || !token || backupOn === undefined) return;
+  try {
+    await createHttpApi({ serverUrl: identity.serverUrl, token }).setPreferences({ backupOn });
+  } catch {
+    return;
+  }
+  const { [archiveId]: latest, ...others } = untold.get();
+  if (latest === backupOn) untold.set(others);
+}
