@@ -1,5 +1,82 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import Constants from "expo-constants";
 import type { ReactNode } from "react";
+import { Page } from "../../components/Page";
+import { Row } from "../../components/Row";
+import { Section } from "../../components/Section";
+import { useObservable } from "../../hooks/useObservable";
+import { useWorkspace } from "../../hooks/useStore";
+import { session } from "../../utils/account/session";
+import { signOut } from "../../utils/account/signOut";
+import { confirm } from "../../utils/device/confirm";
+import { errorLog } from "../../utils/device/errorLog";
+import { useStorageQuery } from "../../utils/store/storage";
+import { counted, formatBytes } from "../../utils/wording";
+import { AccountSection } from "./AccountSection";
+
+async function askToSignOut(): Promise<void> {
+  const sure = await confirm({
+    title: "Sign out?",
+    message:
+      "Your photos stay on this device, and your password opens them again. Anything waiting to be sent goes when you next sign in.",
+    yes: "Sign out",
+  });
+  if (sure) signOut();
+}
 
 export function SettingsScreen(): ReactNode {
-  return null;
+  const { navigate } = useNavigation();
+  const { account } = useWorkspace();
+  const identity = useObservable(session)?.identity;
+  const errors = useObservable(errorLog);
+  return (
+    <Page>
+      <AccountSection identity={identity} />
+      <Section title="Archive">
+        <StorageRow />
+        <Row icon="download-outline" title="Export" onPress={() => navigate("Export")} />
+      </Section>
+      <Section
+        title="About"
+        footer="No adverts and no analytics. The app talks to your server only."
+      >
+        <Row
+          icon="bug-outline"
+          title="Error log"
+          aria-label="Error log"
+          subtitle={errors.length > 0 ? counted(errors.length, "entry", "entries") : undefined}
+          onPress={() => navigate("ErrorLog")}
+        />
+        <Row icon="information-circle-outline" title={`Version ${Constants.expoConfig?.version}`} />
+      </Section>
+      {identity && (
+        <Section>
+          <Row icon="log-out-outline" title="Sign out" end={null} onPress={askToSignOut} />
+          {account && (
+            <Row
+              destructive
+              icon="trash-outline"
+              title="Delete account"
+              onPress={() => navigate("DeleteAccount")}
+            />
+          )}
+        </Section>
+      )}
+    </Page>
+  );
+}
+
+function StorageRow(): ReactNode {
+  // The tab stays mounted, and would otherwise add up the whole archive after every shot.
+  const { data, isError } = useStorageQuery(undefined, { skip: !useIsFocused() });
+  const figures =
+    data &&
+    `${formatBytes(data.bytes - data.remoteBytes)} used by ${counted(data.count - data.remoteCount, "original")}, ${formatBytes(data.freeBytes)} free`;
+  return (
+    <Row
+      icon="server-outline"
+      title="Storage"
+      subtitle={figures ?? (isError ? "Could not be measured" : "Measuring…")}
+    />
+  );
 }

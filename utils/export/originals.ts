@@ -1,0 +1,58 @@
+// Finds each image's original on this device, fetching those that are only on the server.
+import pLimit from "p-limit";
+import type { Workspace } from "../account/workspace";
+import { hasStatus } from "../api/error";
+import { readImages } from "../db/images";
+import type { ArchiveImage } from "../db/imageTypes";
+import { messageOf } from "../device/errorLog";
+import { fileSize } from "../device/files";
+import { ensureOriginal } from "../sync/originals";
+
+export type Finding = { image: ArchiveImage } & (
+  { path: string; reason?: undefined } | { path?: undefined; reason: string }
+);
+
+const PAGE = 500;
+const AT_ONCE = 4;
+
+/** Visits in the order of `ids`, until the signal aborts. */
+export async function visitOriginals(
+  workspace: Workspace,
+  ids: string[],
+  signal: AbortSignal,
+  visit: (finding: Finding) => Promise<void>,
+): Promise<void> {
+  const limit = pLimit(AT_ONCE);
+  // Each further request to a silent server would wait out its own timeout.
+  let silence: unknown;
+
+  async function locate({ id, originalPath, bytes }: ArchiveImage): Promise<string> {
+    const size = originalPath === null ? null : await fileSize(originalPath);
+    if (originalPath !== null && size === bytes) return originalPath;
+    if (size !== null) throw new Error("The file on this device is damaged.");
+    if (silence) throw silence;
+    return ensureOriginal(workspace, id);
+  }
+
+  async function find(image: ArchiveImage): Promise<Finding> {
+    try {
+      return { image, path: await locate(image) };
+    } catch (error) {
+      if (hasStatus(error, null)) silence = error;
+      return { image, reason: messageOf(error) };
+    }
+  }
+
+  try {
+    for (let start = 0; start < ids.length; start += PAGE) {
+      const images = await readImages(workspace.archive.db, ids.slice(start, start + PAGE));
+      const findings = images.flatMap((image) => (image.deletedAt ? [] : limit(find, image)));
+      for (const finding of findings) {
+        if (signal.aborted) return;
+        await visit(await finding);
+      }
+    }
+  } finally {
+    limit.clearQueue();
+  }
+}

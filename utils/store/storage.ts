@@ -1,0 +1,27 @@
+// How much room images take, for Settings and Export.
+import type { ArchiveQuery } from "../db/archiveQuery";
+import { matchingIds } from "../db/search";
+import { measureImages, type Totals } from "../db/totals";
+import { freeBytes } from "../device/files";
+import { queries } from "./queries";
+
+export const { useStorageQuery, useTotalsQuery } = queries.injectEndpoints({
+  endpoints: (build) => ({
+    storage: build.query<Totals & { freeBytes: number }, void>({
+      query:
+        () =>
+        async ({ archive }) => ({
+          ...(await measureImages(archive.db)),
+          freeBytes: await freeBytes(),
+        }),
+      providesTags: ["images", "files"],
+    }),
+    totals: build.query<Totals, ArchiveQuery>({
+      query:
+        (query) =>
+        async ({ archive: { db } }) =>
+          measureImages(db, await matchingIds(db, query)),
+      providesTags: ["images", "files", "labels"],
+    }),
+  }),
+});
