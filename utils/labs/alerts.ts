@@ -44,13 +44,12 @@ export async function catchUpWith(workspace: Workspace, target: AlertTarget): Pr
   }
 }
 
-const OPEN = "Open";
 let stopWaiting: (() => void) | undefined;
 
 /** A notice that offers Undo or reports a failure must not be pushed aside. */
 function mayShow(): boolean {
-  const { failure, action } = notice.get() ?? {};
-  return !failure && (action === undefined || action.label === OPEN);
+  const { atTop, failure, action } = notice.get() ?? {};
+  return atTop || !(failure || action);
 }
 
 export function showAlert({ title, body, target }: LabAlert): void {
@@ -59,7 +58,8 @@ export function showAlert({ title, body, target }: LabAlert): void {
     stopWaiting?.();
     showNotice({
       text: `${body} · ${title}`,
-      action: { label: OPEN, onPress: () => openedAlert.set({ ...target }) },
+      atTop: true,
+      action: { label: "Open", onPress: () => openedAlert.set({ ...target }) },
     });
   }
   stopWaiting?.();
@@ -70,5 +70,5 @@ export function showAlert({ title, body, target }: LabAlert): void {
 /** For the end of a session: the next user of this device must not see it. */
 export function withdrawAlert(): void {
   stopWaiting?.();
-  if (notice.get()?.action?.label === OPEN) notice.set(null);
+  if (notice.get()?.atTop) notice.set(null);
 }

@@ -7,7 +7,7 @@ import { readLabImage } from "../db/labFeed";
 import { setLabFile } from "../db/labMirror";
 import { fileSize, hashFile, removeFile } from "../device/files";
 import { askServer } from "./actions";
-import { createLanes } from "./lanes";
+import { createLanes } from "../lanes";
 import { mirrorOf } from "./mirror";
 
 const inLane = createLanes();

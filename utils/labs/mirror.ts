@@ -6,7 +6,7 @@ import { hasStatus } from "../api/error";
 import type { Database } from "../db/database";
 import { applyFeed, readFeedCursor, type Arrivals } from "../db/labMirror";
 import { labsReadHere, markReadOnServer, replaceLabs, saveMembers } from "../db/labs";
-import { createLanes } from "./lanes";
+import { createLanes } from "../lanes";
 
 export interface MirrorWatcher {
   onPage(labId: string, page: Feed, arrivals: Arrivals): Promise<void>;

@@ -4,7 +4,7 @@ import { hasStatus } from "../api/error";
 import { originalPathFor } from "../archive/paths";
 import { readImages, setImageFiles } from "../db/images";
 import { fileSize, hashFile, moveFile, removeFile } from "../device/files";
-import { createLanes } from "../labs/lanes";
+import { createLanes } from "../lanes";
 
 const DELETED = "This image has been deleted.";
 

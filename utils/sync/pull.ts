@@ -5,7 +5,7 @@ import type { Archive } from "../archive/archive";
 import type { Transaction } from "../db/database";
 import { doubtServer } from "../db/serverCopies";
 import { readCursor, writeCursor } from "../db/syncSettings";
-import { createLanes } from "../labs/lanes";
+import { createLanes } from "../lanes";
 import { queueBacklog } from "./queue";
 import { receivePage } from "./receiveImages";
 import { receiveLabels } from "./receiveLabels";

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { Avatar } from "../../components/Avatar";
 import { Loading } from "../../components/Loading";
 import { ReadFailed } from "../../components/ReadFailed";
 import { Row } from "../../components/Row";
@@ -28,7 +29,7 @@ export function MemberList({ lab, manage }: { lab: Lab; manage?: boolean }): Rea
         {members.slice(0, shown).map(({ userId, displayName, role }) => (
           <Row
             key={userId}
-            icon="person-outline"
+            start={<Avatar name={displayName} />}
             title={displayName}
             subtitle={`${ROLE_NAMES[role]}${userId === account?.user.id ? " · You" : ""}`}
             onPress={manage && role !== "owner" ? () => setOpenedId(userId) : undefined}

@@ -1,0 +1,238 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import fs from "node:fs";
+import fc from "fast-check";
+import { filesIn, newArchive, storedPath } from "../../test/intake";
+import { factsOf, post, say, SHARED, startMemoryLab } from "../../test/labs";
+import { ApiError } from "../api/error";
+import { failing, workingNetwork } from "../api/memoryServer";
+import { deleteImages, finishDeleting, removeDiscardedFiles } from "../archive/deletion";
+import { editImages } from "../archive/edit";
+import { insertImage } from "../db/images";
+import { FEED_PAGE, readComments, readLabImage, readPosts } from "../db/labFeed";
+import { readLab, readLabs } from "../db/labs";
+import { writeFile } from "../device/files";
+import { addComment, createLab, joinLab, leaveLab, markRead } from "./actions";
+import { ensureLabFile, fetchLabThumbnail } from "./files";
+import { mirrorOf } from "./mirror";
+
+let server, teacher, pupil, lab, workspace, db;
+
+async function begin() {
+  ({ server, teacher, pupil, lab } = await startMemoryLab());
+  workspace = { archive: await newArchive(), account: pupil };
+  ({ db } = workspace.archive);
+  await mirrorOf(workspace).refreshLabs();
+}
+beforeEach(begin);
+afterEach(() => db.close());
+
+const refresh = (labId = lab.id) => mirrorOf(workspace).refreshFeed(labId);
+
+async function wholeFeed(labId = lab.id) {
+  const posts = [];
+  for (let page; !page || page.length === FEED_PAGE; posts.push(...page)) {
+    page = await readPosts(db, labId, posts.at(-1) ?? null);
+  }
+  return posts;
+}
+
+function ownImage(fields, id = randomUUID()) {
+  const files = { originalPath: null, thumbPath: null, thumbState: "remote" };
+  return db
+    .write((tx) => insertImage(tx, { id, ...factsOf(), ...files, ...fields }))
+    .then(() => id);
+}
+
+test("whatever reads are lost, the mirror ends as the server stands", async () => {
+  const step = fc.record({
+    act: fc.constantFrom("post", "comment", "edit", "uncomment", "move", "delete", "read", "lose"),
+    pick: fc.nat(),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 40, size: "max" }), async (steps) => {
+      await db.close();
+      await begin();
+      const { api } = teacher;
+      const labIds = [
+        lab.id,
+        (await joinLab(workspace, (await api.createLab(SHARED)).joinCode)).id,
+      ];
+      const [images, comments] = [[await post(api, lab.id)], [randomUUID()]];
+      for (const [index, { act, pick }] of steps.entries()) {
+        const [image, comment, labId] = [images, comments, labIds].map(
+          (all) => all[pick % all.length],
+        );
+        const updatedAt = new Date(Date.now() + 1000 * index).toISOString();
+        server.network = act === "lose" ? failing(null) : workingNetwork;
+        await {
+          post: async () => images.push(await post(api, labId)),
+          comment: async () => comments.push((await say(api, image, "Look")).id),
+          edit: () => api.editComment(comment, `Edit ${index}`),
+          uncomment: () => api.deleteComment(comment),
+          move: () => api.patchImage(image, { labId: labIds[index % 2], updatedAt }),
+          delete: () => api.deleteImage(image),
+          read: () => Promise.all([refresh(labId), refresh(labId)]),
+          lose: () => refresh(labId),
+        }
+          [act]()
+          .catch((error) => expect(error).toBeInstanceOf(ApiError));
+      }
+
+      server.network = workingNetwork;
+      const sorted = (items) => [...items].sort((a, b) => a.id.localeCompare(b.id));
+      for (const labId of labIds) {
+        await refresh(labId);
+        const truth = await api.feed(labId, null);
+        const ids = (items) => sorted(items).map(({ id }) => id);
+        expect(ids(await wholeFeed(labId))).toEqual(ids(truth.images));
+        const held = await Promise.all(images.map((id) => readComments(db, labId, id)));
+        expect(sorted(held.flat())).toEqual(sorted(truth.comments));
+      }
+    }),
+    { numRuns: 20 },
+  );
+});
+
+test("a long feed pages newest first, after the user's own that are waiting", async () => {
+  for (let n = 0; n < 250; n++) await post(teacher.api, lab.id);
+  for (let n = 0; n < FEED_PAGE + 5; n++) await ownImage({ labId: lab.id });
+  await refresh();
+  const posts = await wholeFeed();
+  expect(new Set(posts.map(({ id }) => id)).size).toBe(250 + FEED_PAGE + 5);
+  const times = posts.map(({ postedAt }) => postedAt ?? "waiting");
+  expect(times).toEqual([...times].sort().reverse());
+  expect(times.lastIndexOf("waiting")).toBe(FEED_PAGE + 4);
+});
+
+test("the user's own changes show in the feed before the server has them", async () => {
+  const { archive } = workspace;
+  const id = await ownImage({ labId: lab.id, title: "Onion" }, await post(pupil.api, lab.id));
+  await db.write((tx) => tx.run("INSERT INTO server_images (id, confirmed) VALUES (?, 1)", [id]));
+  await refresh();
+  await editImages(archive, [id], { title: "Onion root" });
+  expect(await wholeFeed()).toMatchObject([{ title: "Onion root", authorName: "Pupil A" }]);
+
+  await editImages(archive, [id], { labId: null });
+  expect(await wholeFeed()).toEqual([]);
+  await editImages(archive, [id], { labId: lab.id });
+  await deleteImages(archive, [id]);
+  expect(await wholeFeed()).toEqual([]);
+  await finishDeleting(archive);
+  expect([await wholeFeed(), await readLabImage(db, id)]).toEqual([[], null]);
+});
+
+test("a server that has forgotten the cursor replaces the feed", async () => {
+  const [kept, lost] = [await post(teacher.api, lab.id), await post(teacher.api, lab.id)];
+  await refresh();
+  server.state.images.delete(lost);
+  server.state.cursors.clear();
+  await refresh();
+  expect(await wholeFeed()).toMatchObject([{ id: kept }]);
+});
+
+test("reading offline clears the count, and what comes later still counts", async () => {
+  const mirror = mirrorOf(workspace);
+  const unread = async () => (await readLab(db, lab.id)).unreadCount;
+  async function readOffline() {
+    await mirror.refreshLabs();
+    server.network = failing(null);
+    await markRead(workspace, lab.id);
+    server.network = workingNetwork;
+    expect(await unread()).toBe(0);
+  }
+  await post(teacher.api, lab.id);
+  await readOffline();
+  await post(teacher.api, lab.id);
+  await mirror.refreshLabs();
+  expect(await unread()).toBe(1);
+
+  await readOffline();
+  await mirror.refreshLabs();
+  expect([await unread(), (await pupil.api.labs())[0].unreadCount]).toEqual([0, 0]);
+});
+
+test("without an answer, acts say that they need a connection", async () => {
+  server.network = failing(null);
+  await expect(joinLab(workspace, "0042")).rejects.toThrow("Joining needs a connection");
+  await expect(createLab(workspace, SHARED)).rejects.toThrow("Creating a lab needs a connection");
+});
+
+test("a comment whose answer was lost is there once, as last typed", async () => {
+  const imageId = await post(teacher.api, lab.id);
+  const draft = { id: randomUUID(), labId: lab.id, imageId, body: "Nucleus" };
+  server.network = (call, deliver) => deliver().then(() => failing(null)(call, deliver));
+  await expect(addComment(workspace, draft)).rejects.toThrow("Commenting needs a connection");
+  server.network = workingNetwork;
+  await addComment(workspace, { ...draft, body: "Nucleus?" });
+  expect(await readComments(db, lab.id, imageId)).toMatchObject([{ body: "Nucleus?" }]);
+});
+
+describe("other people's files", () => {
+  const bytes = randomBytes(500);
+  const stored = () => filesIn("documents", workspace.archive.id);
+  let id;
+  beforeEach(async () => {
+    id = await post(teacher.api, lab.id, "Onion", bytes);
+    await refresh();
+  });
+
+  test("are fetched once and then read offline", async () => {
+    const downloads = jest.spyOn(pupil.api, "download");
+    await Promise.all(
+      [1, 2].flatMap(() => [fetchLabThumbnail(workspace, id), ensureLabFile(workspace, id)]),
+    );
+    expect(downloads).toHaveBeenCalledTimes(2);
+    server.network = failing(null);
+    expect(fs.readFileSync(storedPath(await ensureLabFile(workspace, id)))).toEqual(bytes);
+    expect(await wholeFeed()).toMatchObject([{ thumbState: "made", thumbDue: 0 }]);
+  });
+
+  test("are checked against the hash of the copy that members get", async () => {
+    const copy = bytes.subarray(100);
+    const memberFile = { kind: "withoutPosition", ...factsOf(copy) };
+    server.network = async ({ name }, deliver) => {
+      const answer = await deliver();
+      if (name === "feed") answer.images[0].memberFile = memberFile;
+      return answer;
+    };
+    await teacher.api.patchImage(id, { title: "Root", updatedAt: "2999-01-01T00:00:00.000Z" });
+    await refresh();
+    await expect(ensureLabFile(workspace, id)).rejects.toThrow("damaged");
+    expect(stored()).toEqual([]);
+
+    server.network = ({ args }) => writeFile(args[2], new Uint8Array(copy));
+    expect(fs.readFileSync(storedPath(await ensureLabFile(workspace, id)))).toEqual(copy);
+  });
+
+  test.each([
+    ["leaving", () => leaveLab(workspace, lab.id)],
+    ["removal", () => teacher.api.removeMember(lab.id, pupil.user.id)],
+    ["the lab's deletion", () => teacher.api.deleteLab(lab.id)],
+  ])("go with the lab after %s, and the user's own image stays", async (_how, lose) => {
+    const own = await ownImage({ labId: lab.id });
+    await say(teacher.api, id, "Look");
+    await Promise.all([refresh(), fetchLabThumbnail(workspace, id), ensureLabFile(workspace, id)]);
+    expect(stored()).toHaveLength(2);
+
+    await lose();
+    await refresh();
+    await removeDiscardedFiles(workspace.archive);
+    expect([stored(), await readLabs(db), await readComments(db, lab.id, id)]).toEqual([
+      [],
+      [],
+      [],
+    ]);
+    expect(await readLabImage(db, id)).toBeNull();
+    expect(await db.all("SELECT id FROM images")).toEqual([{ id: own }]);
+  });
+
+  test("are not kept if the lab is lost during the download", async () => {
+    server.network = async ({ name }, deliver) => {
+      const answer = await deliver();
+      if (name === "download") await leaveLab(workspace, lab.id);
+      return answer;
+    };
+    await expect(ensureLabFile(workspace, id)).rejects.toThrow("Image not found");
+    expect(stored()).toEqual([]);
+  });
+});
