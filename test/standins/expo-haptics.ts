@@ -1,0 +1,3 @@
+export const ImpactFeedbackStyle = { Light: "light" };
+
+export const impactAsync = jest.fn(async () => {});

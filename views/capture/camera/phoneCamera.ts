@@ -1,0 +1,66 @@
+// A running VisionCamera as a LiveCamera.
+import { Platform } from "react-native";
+import type {
+  CameraController,
+  CameraDevice,
+  CameraPhotoOutput,
+  CameraRef,
+} from "react-native-vision-camera";
+import { incomingFile } from "../../../utils/device/incoming";
+import type { Adjustment, FocusLock, LiveCamera } from "./types";
+
+/** Beyond this a phone only enlarges pixels. */
+const MOST_ZOOM = 10;
+/** A combined camera moves to another lens below 1× and can from 2×. */
+const MOST_COMBINED_ZOOM = 1.9;
+const MOST_STOPS = 4;
+
+export function phoneCamera(
+  view: CameraRef,
+  controller: CameraController,
+  photos: CameraPhotoOutput,
+  landscape: boolean,
+): LiveCamera {
+  const { width, height } = photos.currentResolution ?? { width: 4, height: 3 };
+  const wide = Math.max(width / height, height / width);
+  return {
+    aspect: landscape ? wide : 1 / wide,
+    zoom: zoomOf(controller),
+    exposure: exposureOf(controller),
+    lock: lockOf(view, controller.device),
+    async takePhoto() {
+      const { filePath } = await photos.capturePhotoToFile(
+        { flashMode: "off", enableRedEyeReduction: false, enableVirtualDeviceFusion: false },
+        {},
+      );
+      return incomingFile(filePath);
+    },
+  };
+}
+
+function zoomOf(controller: CameraController): Adjustment | null {
+  const min = Math.max(controller.minZoom, 1);
+  const most = controller.device.isVirtualDevice ? MOST_COMBINED_ZOOM : MOST_ZOOM;
+  const max = Math.min(controller.maxZoom, most);
+  if (max <= min) return null;
+  return { min, max, step: 0.01, neutral: min, set: (zoom) => controller.setZoom(zoom) };
+}
+
+function exposureOf(controller: CameraController): Adjustment | null {
+  const { supportsExposureBias, minExposureBias: min, maxExposureBias: max } = controller.device;
+  if (!supportsExposureBias) return null;
+  // iOS counts in stops. Android counts in whole steps, whose size it does not tell.
+  const range =
+    Platform.OS === "ios"
+      ? { min: Math.max(min, -MOST_STOPS), max: Math.min(max, MOST_STOPS), step: 0.1 }
+      : { min, max, step: 1 };
+  return { ...range, neutral: 0, set: (bias) => controller.setExposureBias(bias) };
+}
+
+function lockOf(view: CameraRef, device: CameraDevice): FocusLock | null {
+  if (!device.supportsFocusMetering && !device.supportsExposureMetering) return null;
+  return {
+    hold: (point) => view.focusTo(point, { adaptiveness: "locked", autoResetAfter: null }),
+    release: () => view.resetFocus(),
+  };
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { XStack, YStack } from "tamagui";
+import { Text } from "../../../components/Text";
+import { Slider } from "./Slider";
+import type { Adjusting } from "./useAdjustment";
+
+interface Props {
+  zoom: Adjusting | null;
+  exposure: Adjusting | null;
+}
+
+/** Keeps its height while the camera starts, so that the frame above it does not jump. */
+export function Adjustments({ zoom, exposure }: Props): ReactNode {
+  return (
+    <XStack minHeight={60} paddingHorizontal="$5" gap="$5">
+      {zoom && <Labelled label="Zoom" reading={zoomReading(zoom)} adjusting={zoom} />}
+      {exposure && (
+        <Labelled label="Exposure" reading={exposureReading(exposure)} adjusting={exposure} />
+      )}
+    </XStack>
+  );
+}
+
+function zoomReading({ value, range }: Adjusting): string {
+  return `${(value / (range.neutral || 1)).toFixed(1)}×`;
+}
+
+function exposureReading({ value }: Adjusting): string {
+  const rounded = Math.round(value * 10) / 10;
+  return rounded < 0 ? `−${-rounded}` : `${rounded > 0 ? "+" : ""}${rounded}`;
+}
+
+function Labelled(props: { label: string; reading: string; adjusting: Adjusting }): ReactNode {
+  const { label, reading, adjusting } = props;
+  const { min, max, step, neutral } = adjusting.range;
+  const moved = Math.abs(adjusting.value - neutral) > step / 2;
+  return (
+    <YStack flex={1}>
+      <XStack justifyContent="space-between" aria-hidden>
+        <Text kind="caption">{label}</Text>
+        <Text kind="caption" color={moved ? "$accent" : "$text"}>
+          {reading}
+        </Text>
+      </XStack>
+      <Slider
+        {...{ label, reading, min, max, step }}
+        value={adjusting.value}
+        onChange={(value) => adjusting.change(() => value)}
+      />
+    </YStack>
+  );
+}

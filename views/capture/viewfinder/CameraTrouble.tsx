@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { Button } from "../../../components/Button";
+import { StateMessage } from "../../../components/StateMessage";
+import { AllowCamera } from "../camera/AllowCamera";
+import type { CameraState } from "../camera/types";
+
+interface Props {
+  state: Exclude<CameraState, { status: "starting" | "live" }>;
+  onRetry(): void;
+}
+
+export function CameraTrouble({ state, onRetry }: Props): ReactNode {
+  if (state.status === "denied") {
+    return (
+      <StateMessage
+        icon="videocam-off-outline"
+        title="Camera access is off"
+        message="The app needs your permission to photograph through the eyepiece. You can still import pictures."
+      >
+        <AllowCamera onRetry={onRetry} />
+      </StateMessage>
+    );
+  }
+  const [title, message] =
+    state.status === "failed"
+      ? ["The camera is not available", state.reason]
+      : ["No camera found", "Connect one and try again, or import pictures that you already have."];
+  return (
+    <StateMessage icon="videocam-off-outline" title={title} message={message}>
+      <Button label="Try again" onPress={onRetry} />
+    </StateMessage>
+  );
+}

@@ -1,0 +1,86 @@
+// What is drawn over the preview. Lines are light with a dark edge, to show on any field.
+import type { ReactNode } from "react";
+import { Circle, YStack } from "tamagui";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import type { Point, Size } from "../camera/types";
+import { placeGuide, type Circle as GuideCircle } from "./geometry";
+
+const EDGE = "0 0 2px $scrim";
+
+const centredOn = ({ x, y }: Point, size: number) =>
+  ({ position: "absolute", left: x - size / 2, top: y - size / 2, size }) as const;
+
+export function Grid(): ReactNode {
+  const line = { position: "absolute", backgroundColor: "$text", boxShadow: EDGE } as const;
+  return (
+    <YStack testID="grid" position="absolute" inset={0} opacity={0.6}>
+      <YStack {...line} left="33.3%" width={1} height="100%" />
+      <YStack {...line} right="33.3%" width={1} height="100%" />
+      <YStack {...line} top="33.3%" width="100%" height={1} />
+      <YStack {...line} bottom="33.3%" width="100%" height={1} />
+    </YStack>
+  );
+}
+
+export function Guide({ circle, frame }: { circle: GuideCircle; frame: Size }): ReactNode {
+  const placed = placeGuide(circle, frame);
+  return (
+    <>
+      <Circle
+        testID="guide"
+        {...centredOn(placed, 2 * placed.radius)}
+        borderWidth={1.5}
+        borderColor="$text"
+        boxShadow={`${EDGE}, inset ${EDGE}`}
+      />
+      <Circle
+        testID="guide-handle"
+        {...centredOn(placed.handle, 28)}
+        backgroundColor="$text"
+        boxShadow={EDGE}
+      >
+        <Icon name="expand" size={16} color="page" />
+      </Circle>
+    </>
+  );
+}
+
+export function FocusMark({ held, ...point }: Point & { held: boolean }): ReactNode {
+  return (
+    <Circle
+      {...centredOn(point, 64)}
+      borderRadius="$field"
+      borderWidth={2}
+      borderColor={held ? "$accent" : "$text"}
+      boxShadow={EDGE}
+      scale={1}
+      enterStyle={{ scale: 1.5 }}
+      transition="snap"
+    />
+  );
+}
+
+/** Darkens the frame for a moment when it appears, as a shutter does. */
+export function Blink(): ReactNode {
+  return (
+    <YStack
+      position="absolute"
+      inset={0}
+      backgroundColor="$page"
+      opacity={0}
+      enterStyle={{ opacity: 1 }}
+      transition="settle"
+    />
+  );
+}
+
+export function Countdown({ seconds }: { seconds: number }): ReactNode {
+  return (
+    <Circle position="absolute" top="$3" left="$3" size={72} backgroundColor="$scrim">
+      <Text role="timer" aria-live="assertive" kind="display" fontSize={40} lineHeight={48}>
+        {seconds}
+      </Text>
+    </Circle>
+  );
+}

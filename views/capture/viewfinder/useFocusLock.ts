@@ -1,0 +1,52 @@
+import { useEffect, useState } from "react";
+import { logError } from "../../../utils/device/errorLog";
+import { showNotice } from "../../../utils/device/notices";
+import type { FocusLock, Point, Size } from "../camera/types";
+
+interface Request {
+  lock: FocusLock;
+  point: Point;
+  frame: Size;
+}
+
+export interface Focusing {
+  /** Where the user asked for it, and whether the camera has confirmed it. */
+  mark: (Point & { held: boolean }) | null;
+  hold(point: Point, frame: Size): void;
+  release(): void;
+}
+
+/** A camera that starts again comes back unlocked, so a request lasts only as long as its lock. */
+export function useFocusLock(lock: FocusLock | null = null): Focusing | null {
+  const [latest, setLatest] = useState<Request | null>(null);
+  const [confirmed, setConfirmed] = useState<Request>();
+  const request = latest?.lock === lock ? latest : null;
+
+  useEffect(() => {
+    if (!lock) return;
+    let current = true;
+    const work = request ? lock.hold(request.point, request.frame) : lock.release();
+    work.then(
+      () => current && request && setConfirmed(request),
+      (error: unknown) => {
+        // A phone rejects a request that a newer one overtakes.
+        if (!current) return;
+        logError("Setting the focus", error);
+        if (!request) return;
+        setLatest(null);
+        showNotice({ text: "The focus did not lock. Tap a part with more detail.", failure: true });
+      },
+    );
+    return () => {
+      current = false;
+    };
+  }, [lock, request]);
+
+  return (
+    lock && {
+      mark: request && { ...request.point, held: confirmed === request },
+      hold: (point, frame) => setLatest({ lock, point, frame }),
+      release: () => setLatest(null),
+    }
+  );
+}
