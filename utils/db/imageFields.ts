@@ -2,6 +2,7 @@
 import type { ImageField, ImageFields, Stamp } from "../../contract/images";
 import type { Reader, SqlValue, Transaction } from "./database";
 import { HIDDEN } from "./matching";
+import { signatureOf } from "./signature";
 import { joined, listOf, raw, readValues, sql } from "./sql";
 import { searchText, sortKey } from "./textKeys";
 
@@ -17,15 +18,26 @@ export const FIELD_COLUMNS: Record<ImageField, string> = {
 
 type Searched = { id: string } & Pick<ImageFields, "title" | "specimen" | "notes">;
 
+/** Rewrites a table that is keyed by place. Each row is an image's id, then the other columns. */
+async function replaceRows(tx: Transaction, table: string, rows: SqlValue[][]): Promise<void> {
+  if (rows.length === 0) return;
+  const values = rows[0].slice(1).map((_, index) => `given.value ->> ${index + 1}`);
+  await tx.run(
+    ...sql`REPLACE INTO ${raw(table)} SELECT seq, ${raw(values.join())}
+      FROM json_each(${JSON.stringify(rows)}) given CROSS JOIN images ON images.id = given.value ->> 0`,
+  );
+}
+
 export async function storeImageText(tx: Transaction, images: Searched[]): Promise<void> {
   const texts = images.map(({ id, title, specimen, notes }) => [
     id,
     searchText(title, specimen, notes),
   ]);
-  await tx.run(
-    ...sql`INSERT OR REPLACE INTO image_text (seq, words)
-      SELECT seq, given.value ->> 1
-      FROM json_each(${JSON.stringify(texts)}) given CROSS JOIN images ON images.id = given.value ->> 0`,
+  await replaceRows(tx, "image_text", texts);
+  await replaceRows(
+    tx,
+    "image_signatures",
+    texts.map(([id, text]) => [id, ...signatureOf(text)]),
   );
 }
 

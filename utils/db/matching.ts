@@ -3,6 +3,7 @@
 import type { ArchiveQuery } from "./archiveQuery";
 import type { Reader } from "./database";
 import { placesOfDay } from "./dateOrder";
+import { SIGNATURE_COLUMNS, signatureOf } from "./signature";
 import { joined, raw, sql, type Sql } from "./sql";
 import { searchWords } from "./textKeys";
 
@@ -16,6 +17,8 @@ const LONGEST_STRETCH = 16_384;
 
 export const HIDDEN = raw("(SELECT seq FROM images WHERE deleted_at IS NOT NULL)");
 export const SHOWN = raw("images INDEXED BY images_shown WHERE deleted_at IS NULL");
+const SHOWN_WITH_SIGNATURES = raw(`images INDEXED BY images_shown
+  CROSS JOIN image_signatures USING (seq) WHERE deleted_at IS NULL`);
 
 export function spanOf({ from, to }: ArchiveQuery): Span {
   return [
@@ -28,38 +31,44 @@ export function within([first, last]: Span): Scope {
   return (column) => sql`${column} BETWEEN ${first} AND ${last}`;
 }
 
+function inText(word: string): Sql {
+  const tests = signatureOf(word).flatMap((bits, index) =>
+    bits === 0 ? [] : [sql`${bits} & ~${raw(SIGNATURE_COLUMNS[index])} = 0`],
+  );
+  const read = sql`(SELECT instr(words, ${word}) FROM image_text WHERE seq = image_signatures.seq)`;
+  return joined([...tests, read], " AND ");
+}
+
+/** Tag names are matched where they are stored, so renaming one rewrites no image's text. */
+function tagsHolding(word: string): Sql {
+  return sql`SELECT id FROM labels
+    WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${word})`;
+}
+
 /** Selects as `value` the places in scope that match the words and filters. Dates are a scope. */
 export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
   const { text, categoryId, labId, magnification, collectionId, tagIds = [] } = query;
-  const labelled = (label: Sql): Sql => sql`seq IN (
+  const labelled = (labels: Sql): Sql => sql`seq IN (
     SELECT image_seq FROM image_labels INDEXED BY image_labels_by_label
-    WHERE label_id ${label} AND linked = 1 AND ${scope(raw("image_seq"))})`;
+    WHERE label_id IN (${labels}) AND linked = 1 AND ${scope(raw("image_seq"))})`;
 
-  const columns = Object.entries({ category_id: categoryId, lab_id: labId, magnification });
+  const columns = Object.entries({ category_id: categoryId, lab_id: labId, magnification }).flatMap(
+    ([name, value]) => (value === undefined ? [] : [sql`${raw(name)} IS ${value}`]),
+  );
   const links = (collectionId ? [collectionId, ...tagIds] : tagIds).map((id) =>
-    labelled(sql`= ${id}`),
+    labelled(sql`${id}`),
   );
-  const filters = [
-    ...columns.flatMap(([name, value]) =>
-      value === undefined ? [] : [sql`${raw(name)} IS ${value}`],
-    ),
-    ...links,
-  ];
-  // Links are in scope already, and SQLite then looks up only those.
-  const conditions = links.length > 0 ? filters : [scope(raw("seq")), ...filters];
-  const filtered = sql`SELECT seq AS value FROM ${SHOWN} AND ${joined(conditions, " AND ")}`;
-
-  // Tag names are matched where they are stored, so renaming one rewrites no image's text.
   const words = searchWords(text).map(
-    (word) =>
-      sql`(instr(words, ${word}) OR ${labelled(sql`IN (
-      SELECT id FROM labels WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${word}))`)})`,
+    (word) => sql`(${inText(word)} OR ${labelled(tagsHolding(word))})`,
   );
-  if (words.length === 0) return filtered;
-  const found = sql`SELECT seq AS value FROM image_text WHERE ${joined(words, " AND ")}`;
-  return filters.length > 0
-    ? sql`${found} AND seq IN (${filtered})`
-    : sql`${found} AND ${scope(raw("seq"))} AND seq NOT IN ${HIDDEN}`;
+
+  // Links are in scope already, and without a wider condition SQLite looks up only those.
+  const tests = [...(links.length > 0 ? links : [scope(raw("seq"))]), ...columns, ...words];
+  const where = joined(tests, " AND ");
+  if (words.length > 0 && columns.length === 0) {
+    return sql`SELECT seq AS value FROM image_signatures WHERE ${where} AND seq NOT IN ${HIDDEN}`;
+  }
+  return sql`SELECT seq AS value FROM ${words.length > 0 ? SHOWN_WITH_SIGNATURES : SHOWN} AND ${where}`;
 }
 
 interface Scan {

@@ -3,6 +3,7 @@ import { useCallback, useLayoutEffect } from "react";
 import { XStack } from "tamagui";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
+import { SyncBadge } from "../../components/SyncBadge";
 import { interceptBackButton } from "../../utils/device/backButton";
 
 interface Options {
@@ -16,6 +17,7 @@ export function useArchiveHeader({ selecting, canSelect, select }: Options): voi
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      headerLeft: () => <SyncBadge />,
       headerRight: () =>
         selecting ? (
           <Button bare label="Cancel" onPress={() => select(null)} />

@@ -85,6 +85,12 @@ CREATE TABLE image_text (
   words TEXT NOT NULL
 );
 
+CREATE TABLE image_signatures (
+  seq INTEGER PRIMARY KEY REFERENCES images (seq) ON DELETE CASCADE,
+  bits0, bits1, bits2, bits3, bits4, bits5, bits6, bits7,
+  bits8, bits9, bits10, bits11, bits12, bits13, bits14, bits15
+);
+
 CREATE TABLE image_labels (
   image_seq INTEGER NOT NULL REFERENCES images (seq) ON DELETE CASCADE,
   label_id TEXT NOT NULL REFERENCES labels (id),

@@ -1,0 +1,49 @@
+// An archive with image records in it, for tests that need no pictures.
+import { openArchive, type Archive } from "../utils/archive/archive";
+import { editImages, type ImageChange } from "../utils/archive/edit";
+import { EVERYTHING, type ArchiveQuery } from "../utils/db/archiveQuery";
+import { insertImages } from "../utils/db/images";
+import type { NewImage } from "../utils/db/imageTypes";
+import { readTiles } from "../utils/db/search";
+import { newId } from "../utils/device/ids";
+
+/** A new archive for each test of the file. */
+export function archiveForEachTest() {
+  const archive = {} as Archive;
+  beforeEach(async () => void Object.assign(archive, await openArchive(newId())));
+  afterEach(() => archive.db.close());
+  return archive;
+}
+
+let minutes = 0;
+
+/** Each is a minute newer than the one before, unless it is given a time. */
+export function imageRecord(given: Partial<NewImage> = {}): NewImage {
+  const id = newId();
+  return {
+    id,
+    capturedAt: new Date(Date.UTC(2026, 2, 2, 9, minutes++)).toISOString().replace("Z", "+00:00"),
+    timeSource: "shutter",
+    sha256: id.replaceAll("-", "").repeat(2),
+    mime: "image/jpeg",
+    bytes: 1000,
+    width: 400,
+    height: 300,
+    originalPath: null,
+    thumbPath: null,
+    thumbState: "undecodable",
+    ...given,
+  };
+}
+
+export async function addImage(archive: Archive, given?: Partial<NewImage>, change?: ImageChange) {
+  const image = imageRecord(given);
+  await archive.db.write((tx) => insertImages(tx, [image]));
+  if (change) await editImages(archive, [image.id], change);
+  return image.id;
+}
+
+export async function titlesFound({ db }: Archive, query: Partial<ArchiveQuery> = {}) {
+  const tiles = await readTiles(db, { ...EVERYTHING, ...query }, { limit: 100 });
+  return tiles.map(({ title }) => title);
+}
