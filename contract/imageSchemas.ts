@@ -43,8 +43,9 @@ const editSchema = yup.object({
     .max(LIMITS.links, `An image can have at most ${LIMITS.links} tags and collections`),
 });
 
-const count = (label: string): yup.NumberSchema<number> =>
-  wholeNumber(label, Number.MAX_SAFE_INTEGER).required();
+/** Zero stands for a size that the file's header didn't give. */
+const edge = (label: string): yup.NumberSchema<number> =>
+  wholeNumber(label, LIMITS.originalPixels, 0).required();
 
 const submissionSchema = editSchema.shape({
   capturedAt: clockTime("capturedAt").required(),
@@ -53,9 +54,9 @@ const submissionSchema = editSchema.shape({
     .matches(/^[\da-f]{64}$/, "sha256 must be 64 lower-case hexadecimal digits")
     .required(),
   mime: choice("mime", Object.keys(IMAGE_TYPES) as ImageMime[]),
-  bytes: count("bytes"),
-  width: count("width"),
-  height: count("height"),
+  bytes: wholeNumber("bytes", Number.MAX_SAFE_INTEGER).required(),
+  width: edge("width"),
+  height: edge("height"),
 });
 
 export function parseSubmission(body: unknown): ImageSubmission {

@@ -83,7 +83,8 @@ export interface ImageEdit extends Partial<ImageFields> {
 /** The body of `PUT /images/:id`. Sent again, it merges as an edit does. */
 export type ImageSubmission = OriginalFacts & ImageEdit;
 
-interface ServerImage extends OriginalFacts {
+/** What an image's author and the members of its lab both see. */
+export interface ServerImage extends OriginalFacts, Omit<ImageFields, "categoryId" | "labId"> {
   id: string;
   /** Null once the author's account is gone. */
   ownerId: string | null;
@@ -103,7 +104,7 @@ export interface ImageRecord extends ServerImage, ImageFields {
 }
 
 /** An image as the members of its lab see it. */
-export interface LabImage extends ServerImage, Omit<ImageFields, "categoryId" | "labId"> {
+export interface LabImage extends ServerImage {
   labId: string;
   postedAt: Stamp;
   notesUpdatedAt: Stamp | null;

@@ -39,15 +39,15 @@ export function choice<T extends string>(
     .required(message);
 }
 
-export function wholeNumber(label: string, most: number): yup.NumberSchema {
-  const message = `${label} must be a whole number from 1 to ${most.toLocaleString("en-GB")}`;
+export function wholeNumber(label: string, most: number, least = 1): yup.NumberSchema {
+  const message = `${label} must be a whole number from ${least} to ${most.toLocaleString("en-GB")}`;
   return yup
     .number()
     .label(label)
     .transform(asGiven)
     .typeError(message)
     .integer(message)
-    .min(1, message)
+    .min(least, message)
     .max(most, message);
 }
 

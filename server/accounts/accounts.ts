@@ -1,0 +1,117 @@
+import { randomUUID } from "node:crypto";
+import type {
+  Credentials,
+  Preferences,
+  Registration,
+  SignedIn,
+  User,
+} from "../../contract/accounts";
+import { normaliseEmail } from "../../contract/accountSchemas";
+import { refusal } from "../../contract/refusals";
+import type { Store, Write } from "../db/store";
+import { bit, type Db, type UserRow } from "../db/tables";
+import { hashPassword, inventPassword, passwordMatches } from "./passwords";
+import { endSessions, startSession } from "./sessions";
+import { attempt, countAttempt, registrationLimits, requireWithin, signInLimits } from "./throttle";
+
+function toUser({ id, email, displayName, createdAt, notificationsOn, backupOn }: UserRow): User {
+  return {
+    id,
+    email,
+    displayName,
+    createdAt,
+    notificationsOn: !!notificationsOn,
+    backupOn: !!backupOn,
+  };
+}
+
+function findUser(db: Db, column: "id" | "email", value: string): Promise<UserRow | undefined> {
+  return db.selectFrom("users").selectAll().where(column, "=", value).executeTakeFirst();
+}
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  const row = await findUser(db, "id", id);
+  if (!row) throw refusal("signedOut");
+  return toUser(row);
+}
+
+export async function createAccount(
+  write: Write,
+  { email, displayName, backupOn = false }: Omit<Registration, "password">,
+  passwordHash: string,
+): Promise<SignedIn> {
+  const row: UserRow = {
+    id: randomUUID(),
+    email,
+    displayName,
+    passwordHash,
+    notificationsOn: 1,
+    backupOn: bit(backupOn),
+    createdAt: write.stamp,
+  };
+  await write.db.insertInto("users").values(row).execute();
+  return { token: await startSession(write, row.id), user: toUser(row) };
+}
+
+// Registering and signing in also check their limits before hashing, which is the costly part.
+
+export async function register(
+  store: Store,
+  registration: Registration,
+  address: string,
+): Promise<SignedIn> {
+  const limits = registrationLimits(address);
+  await requireWithin(store.db, limits);
+  const passwordHash = await hashPassword(registration.password);
+  return attempt(store, limits, async (write) => {
+    if (await findUser(write.db, "email", registration.email)) return refusal("emailTaken");
+    await countAttempt(write, limits);
+    return createAccount(write, registration, passwordHash);
+  });
+}
+
+export async function signIn(
+  store: Store,
+  { email, password }: Credentials,
+  address: string,
+): Promise<SignedIn> {
+  const hash = (await findUser(store.db, "email", email))?.passwordHash;
+  // Counting against the hash lets a reset password lift the lock.
+  const limits = signInLimits(hash ?? email, address);
+  await requireWithin(store.db, limits);
+  const matches = await passwordMatches(password, hash);
+  return attempt(store, limits, async (write) => {
+    const row = await findUser(write.db, "email", email);
+    if (!matches || !row || row.passwordHash !== hash) return refusal("wrongCredentials");
+    return { token: await startSession(write, row.id), user: toUser(row) };
+  });
+}
+
+export async function setPreferences(
+  { db }: Write,
+  id: string,
+  changes: Partial<Preferences>,
+): Promise<User> {
+  const held = await readUser(db, id);
+  const { notificationsOn = held.notificationsOn, backupOn = held.backupOn } = changes;
+  await db
+    .updateTable("users")
+    .set({ notificationsOn: bit(notificationsOn), backupOn: bit(backupOn) })
+    .where("id", "=", id)
+    .execute();
+  return { ...held, notificationsOn, backupOn };
+}
+
+/** Signs the account out everywhere, and resolves with its new password. */
+export async function resetPassword(store: Store, email: string): Promise<string> {
+  const password = inventPassword();
+  const passwordHash = await hashPassword(password);
+  await store.write(async (write) => {
+    const user = await findUser(write.db, "email", normaliseEmail(email));
+    if (!user)
+      throw new Error(`No account has the e-mail ${email}. Use the server's own settings.`);
+    await write.db.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
+    await endSessions(write, "userId", user.id);
+  });
+  return password;
+}

@@ -1,0 +1,37 @@
+import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
+
+/** scrypt's N, r and p: 32 MB a hash. Each stored hash names its own, so these can be raised. */
+const COST = [2 ** 15, 8, 3];
+
+function derive(password: string, salt: string, [N, r, p]: number[]): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    // Keyboards differ in how they compose accented letters.
+    scrypt(password.normalize("NFKC"), salt, 32, { N, r, p, maxmem: 256 * N * r }, (error, key) =>
+      error ? reject(error) : resolve(key),
+    );
+  });
+}
+
+export async function hashPassword(password: string): Promise<string> {
+  const salt = randomBytes(16).toString("hex");
+  return ["scrypt", ...COST, salt, (await derive(password, salt, COST)).toString("hex")].join("$");
+}
+
+/** Takes as long without a hash, so that timing doesn't tell which e-mails have accounts. */
+export async function passwordMatches(
+  password: string,
+  hash: string | undefined,
+): Promise<boolean> {
+  if (!hash) return hashPassword(password).then(() => false);
+  const [, N, r, p, salt, key] = hash.split("$");
+  const derived = await derive(password, salt, [N, r, p].map(Number));
+  return timingSafeEqual(derived, Buffer.from(key, "hex"));
+}
+
+/** A password to be read out or copied by hand, so without characters that look alike. */
+export function inventPassword(): string {
+  const letters = "abcdefghjkmnpqrstuvwxyz23456789";
+  const group = (): string =>
+    Array.from({ length: 4 }, () => letters[randomInt(letters.length)]).join("");
+  return [group(), group(), group()].join("-");
+}

@@ -1,0 +1,98 @@
+// Limits on attempts in any 15 minutes. They are kept in the database, to outlast a restart.
+import { createHash } from "node:crypto";
+import { isIPv6 } from "node:net";
+import { Refusal, refusal } from "../../contract/refusals";
+import { JOIN_FAILURES, secondsToWait, THROTTLE_WINDOW_MS } from "../../contract/throttle";
+import type { Store, Write } from "../db/store";
+import type { Db } from "../db/tables";
+
+/** The limits on an address leave room for a class this large behind one router. */
+const CLASS = 40;
+const SIGN_IN_FAILURES = 10;
+
+interface Limit {
+  counter: string;
+  most: number;
+}
+
+/** Hashed, since people type passwords into the e-mail field too. */
+function limit(most: number, ...subject: string[]): Limit {
+  return { most, counter: createHash("sha256").update(JSON.stringify(subject)).digest("hex") };
+}
+
+/** One subscriber has a whole IPv6 /64 to choose addresses from. */
+export function networkOf(address: string): string {
+  if (!isIPv6(address) || address.includes(".")) return address.replace(/^::ffff:/i, "");
+  const [head, tail = []] = address.split("::").map((half) => half.split(":").filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill("0"), ...tail];
+  return groups
+    .slice(0, 4)
+    .map((group) => parseInt(group, 16).toString(16))
+    .join(":");
+}
+
+export const registrationLimits = (address: string): Limit[] => [
+  limit(CLASS * 10, "register", networkOf(address)),
+];
+
+/** The tight limit is on account and address together, so one stranger can't lock an account. */
+export const signInLimits = (account: string, address: string): Limit[] => [
+  limit(SIGN_IN_FAILURES, "sign in", account, networkOf(address)),
+  limit(SIGN_IN_FAILURES * 10, "sign in as", account),
+  limit(SIGN_IN_FAILURES * CLASS, "sign in from", networkOf(address)),
+];
+
+export const joinLimits = (userId: string, address: string): Limit[] => [
+  limit(JOIN_FAILURES, "join as", userId),
+  limit(JOIN_FAILURES * CLASS, "join from", networkOf(address)),
+];
+
+export async function requireWithin(db: Db, limits: Limit[]): Promise<void> {
+  let wait = 0;
+  for (const { counter, most } of limits) {
+    const rows = await db
+      .selectFrom("attempts")
+      .select("at")
+      .where("counter", "=", counter)
+      .execute();
+    wait = Math.max(
+      wait,
+      secondsToWait(
+        rows.map((row) => row.at),
+        most,
+        Date.now(),
+      ),
+    );
+  }
+  if (wait > 0) throw refusal("tooManyAttempts", wait);
+}
+
+export async function countAttempt({ db, now }: Write, limits: Limit[]): Promise<void> {
+  await db
+    .deleteFrom("attempts")
+    .where("at", "<", now - THROTTLE_WINDOW_MS)
+    .execute();
+  await db
+    .insertInto("attempts")
+    .values(limits.map(({ counter }) => ({ counter, at: now })))
+    .execute();
+}
+
+/**
+ * Runs a write within the limits. A refusal that it returns is counted in the same write, so
+ * parallel attempts can't slip past, and is then thrown.
+ */
+export async function attempt<T>(
+  store: Store,
+  limits: Limit[],
+  work: (write: Write) => Promise<T | Refusal>,
+): Promise<T> {
+  const outcome = await store.write(async (write) => {
+    await requireWithin(write.db, limits);
+    const result = await work(write);
+    if (result instanceof Refusal) await countAttempt(write, limits);
+    return result;
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

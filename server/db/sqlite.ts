@@ -1,0 +1,38 @@
+import Database from "better-sqlite3";
+import { sql, SqliteDialect } from "kysely";
+import path from "node:path";
+import { makeFolder } from "../storage/disk";
+import type { Engine, Listener } from "./engine";
+
+export async function openSqlite(dataDir: string): Promise<Engine> {
+  await makeFolder(dataDir);
+  const database = new Database(path.join(dataDir, "records.sqlite"));
+  database.pragma("journal_mode = WAL");
+  // Anything less acknowledges commits that a power cut would lose.
+  database.pragma("synchronous = FULL");
+  database.pragma("foreign_keys = ON");
+  const listeners = new Set<Listener>();
+
+  return {
+    dialect: new SqliteDialect({ database }),
+
+    // Kysely's own transactions begin without the lock, and would fail beside a second process.
+    transact: (db, events, work) =>
+      db.connection().execute(async (tx) => {
+        await sql`begin immediate`.execute(tx);
+        try {
+          const result = await work(tx);
+          await sql`commit`.execute(tx);
+          for (const event of events) listeners.forEach((listener) => listener.hear(event));
+          return result;
+        } finally {
+          if (database.inTransaction) await sql`rollback`.execute(tx);
+        }
+      }),
+
+    async listen(listener) {
+      listeners.add(listener);
+      return async () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+// The tables, the same on SQLite and PostgreSQL. A `seq` is the commit that last changed the row.
+import type { Kysely, OperandExpression } from "kysely";
+import type { PushDevice } from "../../contract/accounts";
+import type { ImageFields, OriginalFacts, Stamp } from "../../contract/images";
+import type { LabelFields, LabelKind } from "../../contract/labels";
+import type { LabFields, Role } from "../../contract/labs";
+
+/** SQLite has no booleans. */
+type Bit = 0 | 1;
+type Json = string;
+
+export const bit = (value: boolean): Bit => (value ? 1 : 0);
+
+export interface UserRow {
+  id: string;
+  email: string;
+  passwordHash: string;
+  displayName: string;
+  notificationsOn: Bit;
+  backupOn: Bit;
+  createdAt: Stamp;
+}
+
+export interface ImageRow extends OriginalFacts, ImageFields {
+  id: string;
+  ownerId: string | null;
+  stamps: Json;
+  notesEditorId: string | null;
+  postedAt: Stamp | null;
+  postedSeq: number | null;
+  /** The storage folder of all its files. */
+  folder: string;
+  originalKey: string | null;
+  thumbKey: string | null;
+  /** What others download. Null until the original has been examined. */
+  memberFile: Json | null;
+  copyKey: string | null;
+  updatedAt: Stamp;
+  deletedAt: Stamp | null;
+  seq: number;
+}
+
+export interface LabelRow extends LabelFields {
+  ownerId: string;
+  id: string;
+  kind: LabelKind;
+  /** Null once deleted or merged, which frees the name. */
+  nameKey: string | null;
+  stamps: Json;
+  createdAt: Stamp;
+  deletedAt: Stamp | null;
+  mergedInto: string | null;
+  seq: number;
+}
+
+export interface LabRow extends LabFields {
+  id: string;
+  ownerId: string;
+  joinCode: string | null;
+  joinLocked: Bit;
+  createdAt: Stamp;
+}
+
+export interface Tables {
+  migrations: { version: number };
+  commits: { seq: number; nonce: string };
+  users: UserRow;
+  sessions: { id: string; userId: string; createdAt: Stamp };
+  devices: PushDevice & { sessionId: string };
+  attempts: { counter: string; at: number };
+  images: ImageRow;
+  labels: LabelRow;
+  links: { imageId: string; labelId: string; ownerId: string; linked: Bit; updatedAt: Stamp };
+  /** Images and labels that were deleted before their record arrived. */
+  earlyDeletes: { ownerId: string; id: string; deletedAt: Stamp };
+  pieces: { imageId: string; start: number; bytes: number; key: string };
+  /** Keys and folders that no row needs any more, until storage has let go of them. */
+  discards: { prefix: string };
+  labs: LabRow;
+  memberships: { labId: string; userId: string; role: Role; joinedAt: Stamp; readSeq: number };
+  formerMembers: { labId: string; userId: string; role: Role; barred: Bit };
+  comments: {
+    id: string;
+    imageId: string;
+    labId: string;
+    authorId: string;
+    body: string;
+    createdAt: Stamp;
+    editedAt: Stamp | null;
+    createdSeq: number;
+  };
+  /** One row for each `image:ID` and `comment:ID` that has ever been in the lab. */
+  feedItems: { labId: string; item: string; seq: number };
+}
+
+export type Db = Kysely<Tables>;
+
+/** Ids for `in`: a list, or a query that selects them where there could be very many. */
+export type Ids = string[] | OperandExpression<string>;

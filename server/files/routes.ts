@@ -1,0 +1,88 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { LIMITS } from "../../contract/limits";
+import { Refusal, refusal } from "../../contract/refusals";
+import type { ImageRow } from "../db/tables";
+import { idOf, queryOf } from "../http/requests";
+import { accessImage, ownImage } from "../images/access";
+import { memberFileOf } from "../images/views";
+import type { Services } from "../services";
+import { readThumbnail, receiveThumbnail } from "./thumbnails";
+import { receiveOriginal, uploadState } from "./uploads";
+
+/** The request's `file` part, refused as soon as it passes `most` bytes. */
+async function* filePart(
+  request: FastifyRequest,
+  most: number,
+  tooLarge: Refusal,
+): AsyncIterable<Buffer> {
+  const malformed = new Refusal(400, 'Send the whole of one multipart part, named "file"');
+  try {
+    const part = await request.file();
+    if (part?.fieldname !== "file") throw malformed;
+    let bytes = 0;
+    for await (const chunk of part.file) {
+      bytes += chunk.length;
+      if (bytes > most) throw tooLarge;
+      yield chunk;
+    }
+  } catch (error) {
+    throw error === tooLarge ? tooLarge : malformed;
+  }
+}
+
+function offsetOf(request: FastifyRequest): number | undefined {
+  const offset = queryOf(request, "offset");
+  if (offset === undefined) return undefined;
+  if (!/^\d{1,9}$/.test(offset)) throw new Refusal(400, "offset must be a number of bytes");
+  return Number(offset);
+}
+
+/** Whatever the bytes are, a browser may show them as a picture and as nothing else. */
+function asPicture(reply: FastifyReply, mime: string): FastifyReply {
+  return reply.type(mime).header("content-security-policy", "default-src 'none'; sandbox");
+}
+
+export function fileRoutes(app: FastifyInstance, services: Services): void {
+  const { store, storage, memberFiles } = services;
+  const own = (request: FastifyRequest): Promise<ImageRow> =>
+    ownImage(store.db, idOf(request), request.caller.userId);
+
+  async function fileFor(image: ImageRow, userId: string): Promise<{ key: string; bytes: number }> {
+    if (!image.originalKey) throw refusal("fileNotUploaded");
+    const original = { key: image.originalKey, bytes: image.bytes };
+    if (image.ownerId === userId) return original;
+    const settled = await memberFiles.settle(image);
+    const file = memberFileOf(settled);
+    if (file.kind === "original") return original;
+    if (file.kind === "none" || !settled.copyKey) throw refusal("originalWithheld");
+    return { key: settled.copyKey, bytes: file.bytes };
+  }
+
+  app.get("/images/:id/upload", async (request) => uploadState(store.db, await own(request)));
+
+  app.put("/images/:id/original", async (request) => {
+    const [image, offset] = [await own(request), offsetOf(request)];
+    const chunks = filePart(request, image.bytes - (offset ?? 0), refusal("wrongOriginal"));
+    return receiveOriginal(services, image, offset, chunks);
+  });
+
+  app.put("/images/:id/thumb", async (request) => {
+    const image = await own(request);
+    if (offsetOf(request)) throw refusal("badThumbnail");
+    const chunks = filePart(request, LIMITS.thumbnailBytes, refusal("thumbnailTooLarge"));
+    return receiveThumbnail(services, image, chunks);
+  });
+
+  app.get("/images/:id/original", async (request, reply) => {
+    const { image } = await accessImage(store.db, idOf(request), request.caller.userId);
+    const { key, bytes } = await fileFor(image, request.caller.userId);
+    const stream = await storage.read(key);
+    return asPicture(reply, image.mime).header("content-length", bytes).send(stream);
+  });
+
+  app.get("/images/:id/thumb", async (request, reply) => {
+    const { image } = await accessImage(store.db, idOf(request), request.caller.userId);
+    const { mime, bytes } = await readThumbnail(services, image, request.caller.userId);
+    return asPicture(reply, mime).send(bytes);
+  });
+}

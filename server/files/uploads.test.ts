@@ -1,0 +1,142 @@
+import fc from "fast-check";
+import { randomBytes, randomUUID } from "node:crypto";
+import fs from "node:fs";
+import http from "node:http";
+import { drawSlide } from "../../test/pictures";
+import { recordOf } from "../../test/server/client";
+import { eventually, openSite } from "../../test/server/site";
+
+const file = randomBytes(300_000);
+
+let site, user, route;
+beforeAll(async () => (site = await openSite()));
+afterAll(() => site.close());
+
+async function newRecord() {
+  route = `/images/${randomUUID()}`;
+  await user.ok(`PUT ${route}`, recordOf(file));
+}
+const scratchFiles = () => fs.readdirSync(`${site.env.DATA_DIR}/scratch`);
+const expectStored = (count) =>
+  eventually(async () =>
+    expect([(await site.storedKeys()).length, scratchFiles()]).toEqual([count, []]),
+  );
+
+beforeEach(async () => {
+  user = await site.addUser();
+  await newRecord();
+});
+afterEach(async () => {
+  await user.ok("DELETE /account");
+  await expectStored(0);
+});
+
+const sendPiece = (start, end, bytes = file) =>
+  user.call(`PUT ${route}/original?offset=${start}`, bytes.subarray(start, end));
+const expectOriginal = async () =>
+  expect((await user.ok(`GET ${route}/original`)).equals(file)).toBe(true);
+
+test("an original comes back byte for byte, as a picture and never a page", async () => {
+  expect((await user.call(`GET ${route}/original`)).status).toBe(404);
+  const { remoteKey } = await user.ok(`PUT ${route}/original`, file);
+  expect((await user.ok(`GET ${route}`)).remoteKey).toEqual(remoteKey);
+  await expectOriginal();
+  expect(Object.fromEntries((await user.call(`GET ${route}/original`)).headers)).toMatchObject({
+    "content-type": "image/jpeg",
+    "content-length": "300000",
+    "x-content-type-options": "nosniff",
+    "content-security-policy": "default-src 'none'; sandbox",
+  });
+});
+
+test("pieces of any sizes make the original", async () => {
+  const cuts = fc.uniqueArray(fc.integer({ min: 1, max: file.length - 1 }), { maxLength: 5 });
+  const property = fc.asyncProperty(cuts, async (inner) => {
+    await newRecord();
+    let start = 0;
+    for (const end of [...inner.sort((a, b) => a - b), file.length]) {
+      const remoteKey = end === file.length ? expect.any(String) : null;
+      expect((await sendPiece(start, end)).body).toEqual({ received: end, remoteKey });
+      start = end;
+    }
+    await expectOriginal();
+  });
+  await fc.assert(property, { seed: 1, numRuns: 10 });
+  await expectStored(10);
+});
+
+test("an upload that drops halfway goes on from its last piece, after a restart too", async () => {
+  await sendPiece(0, 100_000);
+  const headers = { ...user.headers, "content-type": "multipart/form-data; boundary=x" };
+  const dropped = http.request(`${site.url}${route}/original?offset=100000`, {
+    method: "PUT",
+    headers,
+  });
+  dropped
+    .on("error", () => {})
+    .write('--x\r\nContent-Disposition: form-data; name="file"; filename="f"\r\n\r\n');
+  dropped.write(file.subarray(100_000, 150_000));
+  await eventually(() => expect(scratchFiles()).toHaveLength(1));
+  dropped.destroy();
+  await expectStored(1);
+
+  await site.restart();
+  expect(await user.ok(`GET ${route}/upload`)).toEqual({ received: 100_000, remoteKey: null });
+  await sendPiece(100_000);
+  await expectOriginal();
+});
+
+test("a piece out of place is refused, and of two at once one counts", async () => {
+  expect((await sendPiece(100, 200)).status).toBe(409);
+  await sendPiece(0, 100);
+  const twice = await Promise.all([sendPiece(100, 200), sendPiece(100, 200)]);
+  expect(twice.map(({ status }) => status).sort()).toEqual([200, 409]);
+  await Promise.all([sendPiece(200), sendPiece(200)]);
+  await expectOriginal();
+  await expectStored(1);
+});
+
+test.each([
+  ["other bytes", randomBytes(file.length)],
+  ["too few bytes", file.subarray(1)],
+  ["far too many bytes", Buffer.concat([file, Buffer.alloc(5_000_000)])],
+  ["no bytes", Buffer.alloc(0)],
+  ["JSON", { file: "text" }],
+])("%s are refused, before and after the original is stored", async (_name, wrong) => {
+  expect((await user.call(`PUT ${route}/original`, wrong)).status).toBe(400);
+  expect(await user.ok(`GET ${route}/upload`)).toEqual({ received: 0, remoteKey: null });
+  await expectStored(0);
+  const stored = await user.ok(`PUT ${route}/original`, file);
+  expect((await user.call(`PUT ${route}/original`, wrong)).status).toBe(400);
+  expect(await user.ok(`PUT ${route}/original`, file)).toEqual(stored);
+  await expectOriginal();
+});
+
+test("a damaged piece sends the upload back to the start", async () => {
+  await sendPiece(0, 100, randomBytes(100));
+  expect((await sendPiece(100)).status).toBe(400);
+  expect((await user.ok(`GET ${route}/upload`)).received).toBe(0);
+  await expectStored(0);
+});
+
+test("deleting an image removes its files and ends its upload", async () => {
+  await sendPiece(0, 100);
+  await user.ok(`PUT ${route}/thumb`, await drawSlide().resize(400).jpeg().toBuffer());
+  await expectStored(2);
+  await user.ok(`DELETE ${route}`);
+  expect((await sendPiece(100)).status).toBe(404);
+  await expectStored(0);
+});
+
+test("a thumbnail is a whole picture within the limit, and the first one stays", async () => {
+  const [png, jpeg] = await Promise.all(
+    ["png", "jpeg"].map((format) => drawSlide().resize(400).toFormat(format).toBuffer()),
+  );
+  const statusOf = async (bytes) => (await user.call(`PUT ${route}/thumb`, bytes)).status;
+  expect(await statusOf(Buffer.from("<html><script></script>"))).toBe(400);
+  expect(await statusOf(jpeg.subarray(0, 1000))).toBe(400);
+  expect(await statusOf(Buffer.concat([jpeg, Buffer.alloc(1_000_000)]))).toBe(413);
+  expect([await statusOf(png), await statusOf(jpeg)]).toEqual([200, 200]);
+  const { headers, body } = await user.call(`GET ${route}/thumb`);
+  expect([headers.get("content-type"), body.equals(png)]).toEqual(["image/png", true]);
+});

@@ -1,0 +1,116 @@
+// An original arrives whole or in pieces. Pieces are stored and listed as they come, so any instance
+// can take the next one. The last is joined to them, and kept only if the whole has the right hash.
+import { createReadStream } from "node:fs";
+import { IMAGE_TYPES, type UploadState } from "../../contract/images";
+import { refusal } from "../../contract/refusals";
+import type { Write } from "../db/store";
+import type { Db, ImageRow, Tables } from "../db/tables";
+import { findImage } from "../images/access";
+import { updateImage } from "../images/update";
+import type { Services } from "../services";
+import { discard } from "../storage/discards";
+import { spool } from "../storage/scratch";
+import { keepFor } from "./keeping";
+
+type Piece = Tables["pieces"];
+
+function readPieces(db: Db, imageId: string): Promise<Piece[]> {
+  return db
+    .selectFrom("pieces")
+    .selectAll()
+    .where("imageId", "=", imageId)
+    .orderBy("start")
+    .execute();
+}
+
+const endOf = (pieces: Piece[]): number => pieces.reduce((sum, piece) => sum + piece.bytes, 0);
+
+export async function uploadState(db: Db, image: ImageRow): Promise<UploadState> {
+  const received = image.originalKey ? image.bytes : endOf(await readPieces(db, image.id));
+  return { received, remoteKey: image.originalKey };
+}
+
+async function dropPieces(write: Write, imageId: string): Promise<void> {
+  const pieces = await write.db
+    .deleteFrom("pieces")
+    .where("imageId", "=", imageId)
+    .returning("key")
+    .execute();
+  for (const { key } of pieces) await discard(write, key);
+}
+
+function keepPiece(
+  services: Services,
+  image: ImageRow,
+  file: string,
+  start: number,
+  bytes: number,
+): Promise<ImageRow> {
+  return keepFor(services, image, { file, name: "piece" }, async (write, held, key) => {
+    if (held.originalKey) return null;
+    if (start === 0) await dropPieces(write, held.id);
+    // Another request may have got there first.
+    if (start !== endOf(await readPieces(write.db, held.id))) throw refusal("wrongOffset");
+    await write.db.insertInto("pieces").values({ imageId: held.id, start, bytes, key }).execute();
+    return held;
+  });
+}
+
+function keepOriginal(services: Services, image: ImageRow, file: string): Promise<ImageRow> {
+  const name = `original.${IMAGE_TYPES[image.mime].extension}`;
+  return keepFor(services, image, { file, name }, async (write, held, originalKey) => {
+    if (held.originalKey) return null;
+    await dropPieces(write, held.id);
+    return updateImage(write, held, { originalKey });
+  });
+}
+
+function joinPieces(
+  services: Services,
+  image: ImageRow,
+  pieces: Piece[],
+  last: string,
+): Promise<ImageRow> {
+  const { store, storage, scratch } = services;
+  async function* chunks(): AsyncIterable<Buffer> {
+    for (const { key } of pieces) yield* await storage.read(key);
+    yield* createReadStream(last);
+  }
+  return scratch.withFile(async (whole) => {
+    // Whether a piece is wrong or has gone from storage, the only way on is to start again.
+    const joined = await spool(chunks(), whole).catch((error: unknown) => ({ error }));
+    if ("sha256" in joined && joined.sha256 === image.sha256)
+      return keepOriginal(services, image, whole);
+    await store.write((write) => dropPieces(write, image.id));
+    const latest = await findImage(store.db, image.id);
+    if (latest?.originalKey) return latest;
+    throw "error" in joined ? joined.error : refusal("wrongOriginal");
+  });
+}
+
+/** `offset` is undefined when the chunks are meant to be the whole file. */
+export async function receiveOriginal(
+  services: Services,
+  image: ImageRow,
+  offset: number | undefined,
+  chunks: AsyncIterable<Buffer>,
+): Promise<UploadState> {
+  const { db } = services.store;
+  const start = offset ?? 0;
+  const pieces = start > 0 ? await readPieces(db, image.id) : [];
+  if (!image.originalKey && start !== endOf(pieces)) throw refusal("wrongOffset");
+
+  const stored = await services.scratch.withFile(async (file) => {
+    const { bytes, sha256 } = await spool(chunks, file);
+    const isLast = start + bytes === image.bytes;
+    const isWhole = offset === undefined || (start === 0 && isLast);
+    if (bytes === 0 || (isWhole && !(isLast && sha256 === image.sha256)))
+      throw refusal("wrongOriginal");
+    if (image.originalKey) return image;
+    if (isWhole) return keepOriginal(services, image, file);
+    return isLast
+      ? joinPieces(services, image, pieces, file)
+      : keepPiece(services, image, file, start, bytes);
+  });
+  return uploadState(db, stored);
+}

@@ -1,0 +1,71 @@
+import cors from "@fastify/cors";
+import multipart from "@fastify/multipart";
+import websocket from "@fastify/websocket";
+import Fastify, { type FastifyInstance } from "fastify";
+import { accountRoutes, signInRoutes } from "../accounts/routes";
+import { fileRoutes } from "../files/routes";
+import { imageRoutes } from "../images/routes";
+import { commentRoutes, labRoutes } from "../labs/routes";
+import { liveRoute } from "../live/route";
+import type { Services } from "../services";
+import type { Settings } from "../settings";
+import { sendError } from "./errors";
+import { requireCaller } from "./requests";
+import { serveWebApp } from "./webApp";
+
+const JSON_BYTES = 256 * 1024;
+const SILENCE_MS = 120_000;
+
+/** Clients name a type for bodies that they leave empty, which Fastify would refuse. */
+function acceptEmptyBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => (body === "" ? done(null) : parseJson(request, body, done)),
+  );
+  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
+}
+
+export async function createApp(
+  services: Services,
+  settings: Settings,
+  webRoot?: string,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: JSON_BYTES,
+    connectionTimeout: SILENCE_MS,
+    trustProxy: settings.trustedProxies,
+    frameworkErrors: sendError,
+  });
+  acceptEmptyBodies(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: "Not found" }));
+  app.addHook("onRequest", async (_request, reply) => {
+    reply.header("x-content-type-options", "nosniff").header("referrer-policy", "no-referrer");
+  });
+  // Any origin may call, since an app names its own server and no cookie grants anything.
+  await app.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: ["Retry-After"],
+    maxAge: 7200,
+  });
+  await app.register(websocket, { options: { maxPayload: 1024 } });
+  // Each route counts a file's bytes itself: the plugin would cut it short and carry on.
+  await app.register(multipart, { limits: { fileSize: Infinity, parts: 10, fieldSize: 1024 } });
+
+  app.get("/health", async () => {
+    await services.store.db.selectFrom("migrations").select("version").execute();
+    return { ok: true };
+  });
+  signInRoutes(app, services);
+  liveRoute(app, services);
+  await app.register(async (signedIn) => {
+    requireCaller(signedIn, services.store);
+    for (const routes of [accountRoutes, imageRoutes, fileRoutes, labRoutes, commentRoutes]) {
+      routes(signedIn, services);
+    }
+  });
+  if (webRoot) await serveWebApp(app, webRoot);
+  return app;
+}

@@ -1,0 +1,35 @@
+import { refusal } from "../../contract/refusals";
+import { imageRights, type ImageRights } from "../../contract/roles";
+import type { Db, ImageRow } from "../db/tables";
+import { roleIn } from "../labs/access";
+
+export function findImage(db: Db, id: string): Promise<ImageRow | undefined> {
+  return db.selectFrom("images").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+interface Access {
+  image: ImageRow;
+  rights: ImageRights;
+}
+
+/** An image that the user may not see is reported as missing. Its author also gets a deleted one. */
+export async function accessRecord(db: Db, id: string, userId: string): Promise<Access> {
+  const image = await findImage(db, id);
+  if (!image) throw refusal("imageNotFound");
+  const role = image.labId ? await roleIn(db, image.labId, userId) : null;
+  const rights = imageRights({ role, isAuthor: image.ownerId === userId });
+  if (!rights.read) throw refusal("imageNotFound");
+  return { image, rights };
+}
+
+export async function accessImage(db: Db, id: string, userId: string): Promise<Access> {
+  const access = await accessRecord(db, id, userId);
+  if (access.image.deletedAt) throw refusal("imageNotFound");
+  return access;
+}
+
+export async function ownImage(db: Db, id: string, userId: string): Promise<ImageRow> {
+  const { image, rights } = await accessImage(db, id, userId);
+  if (!rights.edit) throw refusal("notYourImage");
+  return image;
+}

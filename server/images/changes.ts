@@ -1,0 +1,22 @@
+import type { Changes } from "../../contract/changes";
+import { readPage } from "../db/paging";
+import type { Db } from "../db/tables";
+import { toLabelRecord } from "../labels/labels";
+import { toRecords } from "./views";
+
+const PAGE_SIZE = 500;
+
+export async function readChanges(db: Db, userId: string, since?: string): Promise<Changes> {
+  const own = db.selectFrom("images").selectAll().where("ownerId", "=", userId);
+  const page = await readPage(db, own, { table: "images", key: "id", size: PAGE_SIZE, since });
+  const images = await toRecords(db, page.rows);
+  // Read last and not paged, so that no image comes before a label that it names.
+  const labels = await db
+    .selectFrom("labels")
+    .selectAll()
+    .where("ownerId", "=", userId)
+    .where("seq", ">", page.previousHead)
+    .orderBy("seq")
+    .execute();
+  return { labels: labels.map(toLabelRecord), images, ...page.progress };
+}

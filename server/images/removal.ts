@@ -1,0 +1,68 @@
+import { sql } from "kysely";
+import { BLANK_FIELDS } from "../../contract/images";
+import { nextStamp } from "../../contract/merge";
+import { refusal } from "../../contract/refusals";
+import { noteEarlyDelete } from "../db/earlyDeletes";
+import type { Write } from "../db/store";
+import type { Ids, ImageRow } from "../db/tables";
+import { discard } from "../storage/discards";
+import { accessRecord, findImage } from "./access";
+import { updateImage } from "./update";
+import { stampsOf } from "./views";
+
+/** Removes rows and files without trace. For images that have no author left to tell. */
+export async function purgeImages(write: Write, ids: Ids): Promise<void> {
+  const { db } = write;
+  await db
+    .insertInto("discards")
+    .columns(["prefix"])
+    .expression(
+      db
+        .selectFrom("images")
+        .select(sql`folder || '/'`.as("prefix"))
+        .where("id", "in", ids),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  write.followUps.add("removeDiscarded");
+  await db.deleteFrom("images").where("id", "in", ids).execute();
+}
+
+/** What returns an image to its author's archive, stamped to win on their devices. */
+export function leavingLab(
+  write: Write,
+  image: Pick<ImageRow, "stamps">,
+): Pick<ImageRow, "labId" | "stamps" | "updatedAt"> {
+  const stamps = stampsOf(image);
+  const updatedAt = nextStamp(write.now, stamps.labId);
+  return { labId: null, stamps: JSON.stringify({ ...stamps, labId: updatedAt }), updatedAt };
+}
+
+/** A blank row stays, which tells the author's other devices and keeps the id deleted. */
+async function erase(write: Write, image: ImageRow): Promise<void> {
+  await updateImage(write, image, {
+    ...BLANK_FIELDS,
+    stamps: "{}",
+    notesEditorId: null,
+    originalKey: null,
+    thumbKey: null,
+    memberFile: null,
+    copyKey: null,
+    deletedAt: write.stamp,
+  });
+  for (const table of ["links", "comments", "pieces"] as const) {
+    await write.db.deleteFrom(table).where("imageId", "=", image.id).execute();
+  }
+  await discard(write, `${image.folder}/`);
+}
+
+/** Its author deletes an image. The lab's owner only takes it out of the lab. */
+export async function deleteImage(write: Write, id: string, userId: string): Promise<void> {
+  if (!(await findImage(write.db, id))) return noteEarlyDelete(write, userId, id);
+  const { image, rights } = await accessRecord(write.db, id, userId);
+  if (!rights.delete) throw refusal("notYourImage");
+  if (image.deletedAt) return;
+  if (image.ownerId === userId) return erase(write, image);
+  await updateImage(write, image, leavingLab(write, image));
+  if (image.ownerId === null) await purgeImages(write, [id]);
+}

@@ -1,0 +1,58 @@
+import type { FastifyInstance } from "fastify";
+import { parseEdit, parseSubmission } from "../../contract/imageSchemas";
+import { labelSchema } from "../../contract/labelSchemas";
+import { parse } from "../../contract/refusals";
+import { idOf, queryOf, withoutAnswer } from "../http/requests";
+import { deleteLabel, putLabel } from "../labels/labels";
+import type { Services } from "../services";
+import { accessImage } from "./access";
+import { readChanges } from "./changes";
+import { patchImage, putImage } from "./edits";
+import { deleteImage } from "./removal";
+import { viewFor } from "./views";
+
+export function imageRoutes(app: FastifyInstance, { store, memberFiles }: Services): void {
+  app.put("/images/:id", (request) => {
+    const [id, sent, { userId }] = [idOf(request), parseSubmission(request.body), request.caller];
+    return store.write(async (write) =>
+      viewFor(write.db, await putImage(write, id, sent, userId), userId),
+    );
+  });
+
+  app.patch("/images/:id", (request) => {
+    const [id, edit, { userId }] = [idOf(request), parseEdit(request.body), request.caller];
+    return store.write(async (write) =>
+      viewFor(write.db, await patchImage(write, id, edit, userId), userId),
+    );
+  });
+
+  app.get("/images/:id", async (request) => {
+    const { userId } = request.caller;
+    const { image } = await accessImage(store.db, idOf(request), userId);
+    if (image.ownerId !== userId) await memberFiles.settle(image);
+    return viewFor(store.db, image, userId);
+  });
+
+  app.delete(
+    "/images/:id",
+    withoutAnswer((request) =>
+      store.write((write) => deleteImage(write, idOf(request), request.caller.userId)),
+    ),
+  );
+
+  app.put("/labels/:id", (request) => {
+    const label = parse(labelSchema, request.body);
+    return store.write((write) => putLabel(write, idOf(request), label, request.caller.userId));
+  });
+
+  app.delete(
+    "/labels/:id",
+    withoutAnswer((request) =>
+      store.write((write) => deleteLabel(write, idOf(request), request.caller.userId)),
+    ),
+  );
+
+  app.get("/changes", (request) =>
+    readChanges(store.db, request.caller.userId, queryOf(request, "since")),
+  );
+}

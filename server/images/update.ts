@@ -1,0 +1,31 @@
+import type { Write } from "../db/store";
+import type { ImageRow } from "../db/tables";
+import { announceImage } from "../labs/feedItems";
+import type { OriginalFacts } from "../../contract/images";
+
+type ImageChanges = Partial<Omit<ImageRow, keyof OriginalFacts | "id" | "seq">>;
+
+/** Changes an image, and lets its author's devices and its labs know. */
+export async function updateImage(
+  write: Write,
+  held: ImageRow,
+  changes: ImageChanges,
+): Promise<ImageRow> {
+  const { labId = held.labId } = changes;
+  const posted = labId !== null && labId !== held.labId;
+  const posting = posted ? { postedAt: write.stamp, postedSeq: write.seq } : {};
+  const image = await write.db
+    .updateTable("images")
+    .set({ ...changes, ...posting, seq: write.seq })
+    .where("id", "=", held.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  if (held.labId && held.labId !== labId)
+    await announceImage(write, "image.removed", held.labId, held.id);
+  if (labId) {
+    await announceImage(write, posted ? "image.posted" : "image.updated", labId, held.id);
+    if (image.originalKey && !image.memberFile) write.followUps.add("settleMemberFiles");
+  }
+  return image;
+}

@@ -1,0 +1,113 @@
+// The two views of an image: its author's, and that of the others in its lab.
+import { FORMER_MEMBER } from "../../contract/accounts";
+import type { FieldStamps, ImageRecord, LabImage, ServerImage } from "../../contract/images";
+import { refusal } from "../../contract/refusals";
+import type { Db, ImageRow } from "../db/tables";
+import { readLinks } from "../labels/links";
+
+type Names = Map<string | null, string>;
+
+async function readNames(db: Db, rows: ImageRow[]): Promise<Names> {
+  const ids = new Set(rows.flatMap((row) => [row.ownerId ?? "", row.notesEditorId ?? ""]));
+  const users = await db
+    .selectFrom("users")
+    .select(["id", "displayName"])
+    .where("id", "in", [...ids])
+    .execute();
+  return new Map(users.map((user) => [user.id, user.displayName]));
+}
+
+function inBothViews(row: ImageRow, names: Names): ServerImage {
+  const { id, ownerId, capturedAt, timeSource, sha256, mime, bytes, width, height } = row;
+  const { title, specimen, magnification, stain, notes, updatedAt } = row;
+  return {
+    ...{ id, ownerId, capturedAt, timeSource, sha256, mime, bytes, width, height },
+    ...{ title, specimen, magnification, stain, notes, updatedAt },
+    authorName: names.get(ownerId) ?? FORMER_MEMBER,
+    notesEditorName: row.notesEditorId && (names.get(row.notesEditorId) ?? FORMER_MEMBER),
+    remoteKey: row.originalKey,
+    hasThumb: row.thumbKey !== null,
+  };
+}
+
+export function stampsOf(row: Pick<ImageRow, "stamps">): FieldStamps {
+  return JSON.parse(row.stamps);
+}
+
+export function memberFileOf(row: ImageRow): LabImage["memberFile"] {
+  return row.memberFile ? JSON.parse(row.memberFile) : { kind: "none" };
+}
+
+export async function toRecords(db: Db, rows: ImageRow[]): Promise<ImageRecord[]> {
+  if (rows.length === 0) return [];
+  const names = await readNames(db, rows);
+  const links = await readLinks(
+    db,
+    rows.map((row) => row.id),
+  );
+  return rows.map((row) => ({
+    ...inBothViews(row, names),
+    categoryId: row.categoryId,
+    labId: row.labId,
+    stamps: stampsOf(row),
+    links: links.get(row.id) ?? [],
+    deletedAt: row.deletedAt,
+  }));
+}
+
+/** Those of the images that are in the lab now, in the order in which they were posted. */
+export async function readLabImages(db: Db, labId: string, ids: string[]): Promise<LabImage[]> {
+  if (ids.length === 0) return [];
+  const found = await db
+    .selectFrom("images")
+    .leftJoin("labels", (join) =>
+      join.onRef("labels.ownerId", "=", "images.ownerId").onRef("labels.id", "=", "categoryId"),
+    )
+    .selectAll("images")
+    .select("labels.name as categoryName")
+    .where("images.id", "in", ids)
+    .execute();
+  // Filtered and sorted here, or SQLite would walk the whole lab to find a few ids.
+  const rows = found
+    .filter((row) => row.labId === labId)
+    .sort((a, b) => Number(a.postedSeq) - Number(b.postedSeq));
+  if (rows.length === 0) return [];
+
+  const names = await readNames(db, rows);
+  const tags = await db
+    .selectFrom("links")
+    .innerJoin("labels", (join) =>
+      join.onRef("labels.ownerId", "=", "links.ownerId").onRef("labels.id", "=", "labelId"),
+    )
+    .select(["imageId", "name"])
+    .where("imageId", "in", ids)
+    .where("linked", "=", 1)
+    .where("kind", "=", "tag")
+    .execute();
+
+  return rows.map((row) => ({
+    ...inBothViews(row, names),
+    labId,
+    postedAt: row.postedAt ?? row.updatedAt,
+    notesUpdatedAt: stampsOf(row).notes ?? null,
+    categoryName: row.categoryName,
+    tagNames: tags
+      .filter((tag) => tag.imageId === row.id)
+      .map((tag) => tag.name)
+      .sort(),
+    memberFile: memberFileOf(row),
+    remoteKey: row.memberFile && row.originalKey,
+  }));
+}
+
+/** The view that suits someone who may read the image. */
+export async function viewFor(
+  db: Db,
+  row: ImageRow,
+  userId: string,
+): Promise<ImageRecord | LabImage> {
+  const forMember = row.ownerId !== userId && row.labId;
+  const [view] = await (forMember ? readLabImages(db, forMember, [row.id]) : toRecords(db, [row]));
+  if (!view) throw refusal("imageNotFound");
+  return view;
+}

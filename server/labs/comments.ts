@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+import type { Comment } from "../../contract/labs";
+import { refusal } from "../../contract/refusals";
+import { can, commentRights } from "../../contract/roles";
+import type { Write } from "../db/store";
+import type { Db } from "../db/tables";
+import { accessImage } from "../images/access";
+import { roleIn } from "./access";
+import { announceComment } from "./feedItems";
+
+/** Oldest first. A comment shows only while its image is in the lab where it was made. */
+export async function readComments(
+  db: Db,
+  labId: string,
+  column: "id" | "imageId",
+  values: string[],
+): Promise<Comment[]> {
+  if (values.length === 0) return [];
+  const comments = await db
+    .selectFrom("comments")
+    .innerJoin("images", (join) =>
+      join.onRef("images.id", "=", "imageId").onRef("images.labId", "=", "comments.labId"),
+    )
+    .innerJoin("users", "users.id", "authorId")
+    .select(["comments.id", "imageId", "comments.labId", "authorId", "displayName as authorName"])
+    .select(["body", "comments.createdAt", "editedAt"])
+    .where(`comments.${column}`, "in", values)
+    .orderBy("createdSeq")
+    .execute();
+  return comments.filter((comment) => comment.labId === labId);
+}
+
+/** The lab in which the user may read and write this image's comments. */
+async function labOfImage(db: Db, imageId: string, userId: string): Promise<string> {
+  const { image, rights } = await accessImage(db, imageId, userId);
+  if (!image.labId) throw refusal("notInLab");
+  if (!rights.comment) throw refusal("labNotFound");
+  return image.labId;
+}
+
+export async function listComments(db: Db, imageId: string, userId: string): Promise<Comment[]> {
+  return readComments(db, await labOfImage(db, imageId, userId), "imageId", [imageId]);
+}
+
+export async function addComment(
+  write: Write,
+  imageId: string,
+  { id = randomUUID(), body }: { id?: string; body: string },
+  authorId: string,
+): Promise<Comment> {
+  const { db } = write;
+  const labId = await labOfImage(db, imageId, authorId);
+  const added = await db
+    .insertInto("comments")
+    .values({ id, imageId, labId, authorId, body, createdAt: write.stamp, createdSeq: write.seq })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (added) await announceComment(write, "comment.created", labId, id);
+
+  const [comment] = await readComments(db, labId, "id", [id]);
+  if (comment?.authorId !== authorId || comment.imageId !== imageId)
+    throw refusal("notYourComment");
+  return comment;
+}
+
+async function accessComment(
+  db: Db,
+  id: string,
+  userId: string,
+  action: "edit" | "delete",
+): Promise<Comment> {
+  const row = await db
+    .selectFrom("comments")
+    .select("labId")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!row) throw refusal("commentNotFound");
+  const role = await roleIn(db, row.labId, userId);
+  const [comment] = await readComments(db, row.labId, "id", [id]);
+  if (!comment || !can(role, "read")) throw refusal("commentNotFound");
+  if (!commentRights({ role, isAuthor: comment.authorId === userId })[action])
+    throw refusal("notYourComment");
+  return comment;
+}
+
+export async function editComment(
+  write: Write,
+  id: string,
+  body: string,
+  userId: string,
+): Promise<Comment> {
+  const comment = await accessComment(write.db, id, userId, "edit");
+  if (body === comment.body) return comment;
+  const changes = { body, editedAt: write.stamp };
+  await write.db.updateTable("comments").set(changes).where("id", "=", id).execute();
+  await announceComment(write, "comment.updated", comment.labId, id);
+  return { ...comment, ...changes };
+}
+
+export async function deleteComment(write: Write, id: string, userId: string): Promise<void> {
+  const { labId } = await accessComment(write.db, id, userId, "delete");
+  await write.db.deleteFrom("comments").where("id", "=", id).execute();
+  await announceComment(write, "comment.deleted", labId, id);
+}

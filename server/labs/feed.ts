@@ -1,0 +1,35 @@
+import type { Feed } from "../../contract/labs";
+import { readPage } from "../db/paging";
+import type { Db } from "../db/tables";
+import { readLabImages } from "../images/views";
+import { readComments } from "./comments";
+
+const PAGE_SIZE = 200;
+
+function absent(ids: string[], present: { id: string }[]): string[] {
+  const found = new Set(present.map(({ id }) => id));
+  return ids.filter((id) => !found.has(id));
+}
+
+export async function readFeed(db: Db, labId: string, since?: string): Promise<Feed> {
+  const items = db.selectFrom("feedItems").selectAll().where("labId", "=", labId);
+  const page = await readPage(db, items, {
+    table: "feedItems",
+    key: "item",
+    size: PAGE_SIZE,
+    since,
+  });
+  const idsOf = (kind: string): string[] =>
+    page.rows.flatMap(({ item }) => (item.startsWith(kind) ? [item.slice(kind.length)] : []));
+
+  const [imageIds, commentIds] = [idsOf("image:"), idsOf("comment:")];
+  const images = await readLabImages(db, labId, imageIds);
+  const comments = await readComments(db, labId, "id", commentIds);
+  return {
+    images,
+    comments,
+    removedImageIds: absent(imageIds, images),
+    removedCommentIds: absent(commentIds, comments),
+    ...page.progress,
+  };
+}

@@ -1,0 +1,62 @@
+import { createChore } from "./chore";
+import { openStore } from "./db/store";
+import { createMemberFiles } from "./files/memberFiles";
+import { createApp } from "./http/app";
+import { createHub } from "./live/hub";
+import { createNotifier } from "./live/notifier";
+import { logError } from "./log";
+import { createPush } from "./push";
+import type { Services } from "./services";
+import { readSettings } from "./settings";
+import { removeDiscarded } from "./storage/discards";
+import { openScratch } from "./storage/scratch";
+import { openStorage } from "./storage/storage";
+
+export interface Server {
+  url: string;
+  dataDir: string;
+  services: Services;
+  close(): Promise<void>;
+}
+
+/** How long requests that are under way get to finish when the server stops. */
+const GRACE_MS = 3000;
+
+/** Serves the API, and the browser app if `webRoot` names its folder. */
+export async function startServer(env: NodeJS.ProcessEnv, webRoot?: string): Promise<Server> {
+  const settings = readSettings(env);
+  const push = createPush(env, logError);
+  const store = await openStore(settings);
+  const storage = await openStorage(settings);
+  const scratch = await openScratch(settings.dataDir);
+  const memberFiles = createMemberFiles({ store, storage, scratch });
+  const hub = await createHub(store);
+  const notifier = createNotifier(store, push);
+  const tidying = createChore(async () => {
+    await removeDiscarded(store, storage);
+    await scratch.clearAbandoned();
+  });
+
+  store.onCommit(({ events, followUps }) => {
+    for (const event of events) notifier.notify(event);
+    if (followUps.has("removeDiscarded")) tidying.start();
+    if (followUps.has("settleMemberFiles")) memberFiles.settleAll();
+  });
+
+  const services = { store, storage, scratch, memberFiles, hub };
+  const app = await createApp(services, settings, webRoot);
+  return {
+    url: await app.listen({ host: settings.host, port: settings.port }),
+    dataDir: settings.dataDir,
+    services,
+    async close() {
+      const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+      await hub.close();
+      await app.close();
+      clearTimeout(impatience);
+      await Promise.all([memberFiles.close(), notifier.close(), tidying.stop()]);
+      storage.close();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import type { Storage } from "./storage";
+
+async function syncToDisk(target: string, flags: "r" | "r+"): Promise<void> {
+  const handle = await fs.open(target, flags);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Makes a folder's list of names durable. Windows can't open a folder for that. */
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform !== "win32") await syncToDisk(folder, "r");
+}
+
+/** Makes a folder that only the server's user can open. */
+export async function makeFolder(folder: string): Promise<void> {
+  await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+}
+
+export async function openDisk(dataDir: string): Promise<Storage> {
+  const root = path.join(dataDir, "files");
+  await makeFolder(root);
+  await syncFolder(dataDir);
+
+  return {
+    async keep(key, file) {
+      const target = path.join(root, key);
+      const folder = path.dirname(target);
+      await Promise.all([syncToDisk(file, "r+"), makeFolder(folder)]);
+      await fs.rename(file, target);
+      await Promise.all([syncFolder(folder), syncFolder(root)]);
+    },
+    read: async (key) => (await fs.open(path.join(root, key))).createReadStream(),
+    remove: (prefix) => fs.rm(path.join(root, prefix), { recursive: true, force: true }),
+    close() {},
+  };
+}

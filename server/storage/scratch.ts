@@ -1,0 +1,70 @@
+// Files on their way into storage. They are checked here, so storage never holds a bad one.
+import { createHash, randomUUID } from "node:crypto";
+import { createWriteStream, openSync } from "node:fs";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { PassThrough, type Writable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { makeFolder } from "./disk";
+
+const ABANDONED_MS = 60 * 60_000;
+/** Enough for the disk to take large writes while the next chunks are hashed. */
+const WRITE_BUFFER_BYTES = 1 << 20;
+
+export interface Scratch {
+  /** Lends a path, and afterwards removes whatever is still there. */
+  withFile<T>(work: (file: string) => Promise<T>): Promise<T>;
+  clearAbandoned(): Promise<void>;
+}
+
+export async function openScratch(dataDir: string): Promise<Scratch> {
+  const folder = path.join(dataDir, "scratch");
+  await makeFolder(folder);
+
+  return {
+    async withFile(work) {
+      const file = path.join(folder, randomUUID());
+      try {
+        return await work(file);
+      } finally {
+        await fs.rm(file, { force: true });
+      }
+    },
+    async clearAbandoned() {
+      for (const name of await fs.readdir(folder)) {
+        const file = path.join(folder, name);
+        const stats = await fs.stat(file).catch(() => null);
+        if (stats && Date.now() - stats.ctimeMs > ABANDONED_MS) await fs.rm(file, { force: true });
+      }
+    },
+  };
+}
+
+interface Measured {
+  sha256: string;
+  bytes: number;
+}
+
+/** Hashes and counts chunks on their way to `sink`, which by default drops them. */
+export async function measure(
+  chunks: AsyncIterable<Buffer>,
+  sink: Writable = new PassThrough().resume(),
+): Promise<Measured> {
+  const hash = createHash("sha256");
+  let bytes = 0;
+  async function* measured(): AsyncIterable<Buffer> {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      bytes += chunk.length;
+      yield chunk;
+    }
+  }
+  await pipeline(measured(), sink);
+  return { sha256: hash.digest("hex"), bytes };
+}
+
+export async function spool(chunks: AsyncIterable<Buffer>, file: string): Promise<Measured> {
+  // Opened at once: a failure could otherwise be cleared up before the file came to exist.
+  const fd = openSync(file, "w");
+  return measure(chunks, createWriteStream(file, { fd, highWaterMark: WRITE_BUFFER_BYTES }));
+}

@@ -1,0 +1,24 @@
+import { randomUUID } from "node:crypto";
+import type { Readable } from "node:stream";
+import type { Settings } from "../settings";
+import { openDisk } from "./disk";
+import { openS3 } from "./s3";
+
+/** Files under keys of the form `folder/name`. A key is written once. */
+export interface Storage {
+  /** Stores a scratch file, durably by the time that it resolves. The file may be moved. */
+  keep(key: string, file: string): Promise<void>;
+  read(key: string): Promise<Readable>;
+  /** Removes a key, or with `folder/` everything in the folder. */
+  remove(prefix: string): Promise<void>;
+  close(): void;
+}
+
+export function openStorage({ s3, dataDir }: Settings): Promise<Storage> {
+  return s3 ? openS3(s3) : openDisk(dataDir);
+}
+
+/** A key that no other request can be writing to. */
+export function newKey(folder: string, name: string): string {
+  return `${folder}/${randomUUID().slice(0, 13)}-${name}`;
+}
