@@ -19,10 +19,16 @@ export const config = createTamagui({
   tokens: createTokens({
     space: scale,
     size: scale,
-    radius: { 0: 0, tile: 8, field: 10, card: 14, pill: 999, true: 10 },
+    // No radius may share its name with a colour, which would win.
+    radius: { 0: 0, tile: 8, control: 10, panel: 14, pill: 999, true: 10 },
     zIndex: { 0: 0, true: 0 },
   }),
-  settings: { defaultFont: "body", disableSSR: true, styleCompat: "react-native" },
+  settings: {
+    defaultFont: "body",
+    disableSSR: true,
+    styleCompat: "react-native",
+    defaultPosition: "relative",
+  },
 });
 
 type Config = typeof config;

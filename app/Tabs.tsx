@@ -1,10 +1,12 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon, type IconName } from "../components/Icon";
+import type { IconName } from "../components/Icon";
+import { DARK } from "../constants/colors";
 import { TAB_BAR_HEIGHT } from "../constants/layout";
 import type { TabRoutes } from "../constants/routes";
 import { usePalette } from "../hooks/usePalette";
@@ -26,17 +28,23 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function Tabs(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const options = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
-    ...HEADER,
-    tabBarAccessibilityLabel: name,
-    tabBarActiveTintColor: palette.blueText,
-    tabBarInactiveTintColor: palette.quiet,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
-    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-    tabBarIcon: ({ focused }) => (
-      <Icon name={ICONS[name]} size={25} color={focused ? "tint" : "quiet"} />
-    ),
-  });
+
+  function options(name: keyof TabRoutes): BottomTabNavigationOptions {
+    // A white bar under the viewfinder would glare in a dim room.
+    const { bar, line, tint, blueText, quiet } = name === "Capture" ? DARK : palette;
+    return {
+      ...HEADER,
+      tabBarAccessibilityLabel: name,
+      tabBarActiveTintColor: blueText,
+      tabBarInactiveTintColor: quiet,
+      tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+      tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: bar, borderColor: line },
+      tabBarIcon: ({ focused, color }) => (
+        <Ionicons name={ICONS[name]} size={25} color={focused ? tint : color} aria-hidden />
+      ),
+    };
+  }
+
   return (
     <Tab.Navigator
       initialRouteName="Archive"

@@ -21,7 +21,7 @@ export function Input({ label, invalid, before, after, style, ...props }: InputP
     <XStack
       alignItems="center"
       paddingLeft={before ? "$3" : 0}
-      borderRadius="$field"
+      borderRadius="$control"
       borderWidth={1}
       borderColor={invalid ? "$redText" : focused ? "$tint" : "$line"}
       backgroundColor="$field"

@@ -40,7 +40,7 @@ export function Notices(): ReactNode {
         paddingLeft="$4"
         paddingVertical="$1"
         alignItems="center"
-        borderRadius="$card"
+        borderRadius="$panel"
         borderWidth={1}
         borderColor="$line"
         backgroundColor={failure ? "$redFill" : "$bar"}

@@ -17,7 +17,7 @@ export function Section({ title, footer, children }: PropsWithChildren<Props>): 
           {title}
         </Text>
       )}
-      <YStack borderRadius="$card" backgroundColor="$card" overflow="hidden">
+      <YStack borderRadius="$panel" backgroundColor="$card" overflow="hidden">
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <YStack height={1} marginLeft="$4" backgroundColor="$field" />}

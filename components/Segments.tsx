@@ -14,7 +14,7 @@ interface Props<Value> {
 export function Segments<Value>({ options, value, onChange }: Props<Value>): ReactNode {
   const { peachFill } = usePalette();
   return (
-    <XStack role="tablist" borderRadius="$card" backgroundColor="$card" overflow="hidden">
+    <XStack role="tablist" borderRadius="$panel" backgroundColor="$card" overflow="hidden">
       {options.map((option) => {
         const selected = option.value === value;
         return (
