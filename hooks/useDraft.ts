@@ -1,0 +1,75 @@
+// Text that saves itself as it is typed. Until it has, it is also kept on the device, so that
+// neither leaving the screen, a failed save nor the app's end loses it.
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { messageOf } from "../utils/device/errorLog";
+import { setting } from "../utils/device/settings";
+import { useObservable } from "./useObservable";
+import { useWorkspace } from "./useStore";
+
+const PAUSE_MS = 400;
+
+const unsaved = setting<Record<string, string | undefined>>("unsavedText", {});
+
+export interface Draft {
+  text: string;
+  /** Why the text is not saved, once that needs the user. */
+  problem: string | undefined;
+  type: (text: string) => void;
+  save: () => void;
+  discard: () => void;
+}
+
+/** `name` tells this text from all others in the archive, and must not change while mounted. */
+export function useDraft(
+  name: string,
+  stored: string,
+  store: (text: string) => Promise<void>,
+): Draft {
+  const key = `${useWorkspace().archive.id} ${name}`;
+  const draft = useObservable(unsaved)[key];
+  const keep = (text: string | undefined): void => unsaved.set({ ...unsaved.get(), [key]: text });
+  // A draft from an earlier visit waits to be asked for: the stored text may be newer.
+  const [problem, setProblem] = useState(draft === undefined ? undefined : "Not saved yet.");
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // What was just saved stays in view until the store has been read again.
+  const [saved, setSaved] = useState<string>();
+  const [lastStored, setLastStored] = useState(stored);
+  if (stored !== lastStored) {
+    setLastStored(stored);
+    setSaved(undefined);
+  }
+
+  async function save(): Promise<void> {
+    clearTimeout(pause.current);
+    pause.current = undefined;
+    const text = unsaved.get()[key];
+    if (text === undefined) return;
+    try {
+      await store(text);
+      setSaved(text);
+      setProblem(undefined);
+      if (unsaved.get()[key] === text) keep(undefined);
+    } catch (error) {
+      setProblem(`Not saved. ${messageOf(error)}`);
+    }
+  }
+
+  const leave = useEffectEvent(() => pause.current !== undefined && void save());
+  useEffect(() => () => void leave(), []);
+
+  return {
+    text: draft ?? saved ?? stored,
+    problem: draft === undefined ? undefined : problem,
+    type(text) {
+      keep(text);
+      clearTimeout(pause.current);
+      pause.current = setTimeout(save, PAUSE_MS);
+    },
+    save: () => void save(),
+    discard() {
+      keep(undefined);
+      setProblem(undefined);
+    },
+  };
+}

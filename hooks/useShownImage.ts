@@ -1,0 +1,50 @@
+// An image as Image Detail shows it, whether it is the user's own or another member's.
+import type { ImageFields, OriginalFacts } from "../contract/images";
+import { imageRights, type ImageRights } from "../contract/roles";
+import type { Lab } from "../contract/labs";
+import { session } from "../utils/account/session";
+import type { ArchiveImage, ImageFiles } from "../utils/db/imageTypes";
+import type { MirroredImage } from "../utils/db/labFeed";
+import { useImageQuery } from "../utils/store/archive";
+import { useLabImageQuery } from "../utils/store/labs";
+import { useLab } from "./useLabs";
+
+type Source =
+  { own: ArchiveImage; posted?: undefined } | { own?: undefined; posted: MirroredImage };
+
+export type ShownImage = OriginalFacts &
+  ImageFiles &
+  Omit<ImageFields, "categoryId"> &
+  Source & {
+    id: string;
+    authorName: string;
+    notesEditorName: string | null;
+    categoryName: string | null;
+    tagNames: string[];
+    /** Null if the image is in no lab, or in one that the user has left. */
+    lab: Lab | null;
+    rights: ImageRights;
+  };
+
+interface Reading {
+  /** Undefined while it is read, and null if there is no such image. */
+  image: ShownImage | null | undefined;
+  error: unknown;
+  retry: () => void;
+}
+
+export function useShownImage(id: string): Reading {
+  const archived = useImageQuery(id);
+  const mirrored = useLabImageQuery(id, { skip: archived.currentData !== null });
+  const own = archived.currentData;
+  const posted = mirrored.currentData;
+  const lab = useLab((own ?? posted)?.labId ?? null) ?? null;
+  const rights = imageRights({ role: lab?.role ?? null, isAuthor: Boolean(own) });
+
+  const authorName = session.get()?.identity?.user.displayName ?? "You";
+  const image = own
+    ? { ...own, own, lab, rights, authorName, tagNames: own.tags.map(({ name }) => name) }
+    : posted && { ...posted, posted, lab, rights };
+  const failed = archived.error ? archived : mirrored;
+  return { image, error: failed.error, retry: () => void failed.refetch() };
+}

@@ -1,0 +1,17 @@
+import type { View } from "react-native";
+import type { WheelListener } from "./wheel";
+
+/** A trackpad's pinch arrives as a wheel with the control key, in far smaller steps. */
+const PINCH_GAIN = 5;
+
+export function listenToWheel(view: View, listener: WheelListener): () => void {
+  const element = view as unknown as HTMLElement;
+  function onWheel(event: WheelEvent): void {
+    event.preventDefault();
+    const { left, top, width, height } = element.getBoundingClientRect();
+    const at = { x: event.clientX - left - width / 2, y: event.clientY - top - height / 2 };
+    listener(event.deltaY * (event.ctrlKey ? PINCH_GAIN : 1), at);
+  }
+  element.addEventListener("wheel", onWheel, { passive: false });
+  return () => element.removeEventListener("wheel", onWheel);
+}

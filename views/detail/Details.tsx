@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { Chip } from "../../components/Chip";
+import { Section } from "../../components/Section";
+import type { ShownImage } from "../../hooks/useShownImage";
+import { formatMagnification } from "../../utils/archive/typed";
+import { Fact } from "./Fact";
+
+const chips = (names: string[]): ReactNode => names.map((name) => <Chip key={name} label={name} />);
+
+/** What people have said of the image. A field that is blank takes no room. */
+export function Details({ image }: { image: ShownImage }): ReactNode {
+  const { specimen, magnification, stain, categoryName, tagNames, lab, authorName } = image;
+  const collections = image.own?.collections.map(({ name }) => name) ?? [];
+  return (
+    <Section title="Details">
+      {specimen && <Fact name="Specimen">{specimen}</Fact>}
+      {magnification && <Fact name="Magnification">{formatMagnification(magnification)}</Fact>}
+      {stain && <Fact name="Stain">{stain}</Fact>}
+      <Fact name="Category">{categoryName ?? "Uncategorised"}</Fact>
+      {tagNames.length > 0 && <Fact name="Tags">{chips(tagNames)}</Fact>}
+      {collections.length > 0 && <Fact name="Collections">{chips(collections)}</Fact>}
+      {lab && (
+        <Fact name="Lab">
+          <Chip tone="peach" icon="flask" label={lab.name} />
+        </Fact>
+      )}
+      <Fact name="Author">{authorName}</Fact>
+    </Section>
+  );
+}

@@ -1,0 +1,68 @@
+import { FormikProvider, useFormik } from "formik";
+import { useState, type ReactNode } from "react";
+import { Button } from "../../components/Button";
+import { ErrorText } from "../../components/ErrorText";
+import { CategoryField } from "../../components/fields/CategoryField";
+import { MagnificationField } from "../../components/fields/MagnificationField";
+import { SpecimenField } from "../../components/fields/SpecimenField";
+import { TagsField } from "../../components/fields/TagsField";
+import { Sheet } from "../../components/Sheet";
+import { TextField } from "../../components/TextField";
+import { useAction } from "../../hooks/useAction";
+import { useWorkspace } from "../../hooks/useStore";
+import { editImages } from "../../utils/archive/edit";
+import { changeBetween, editFormOf, editSchema, type EditForm } from "../../utils/archive/editForm";
+import type { ArchiveImage } from "../../utils/db/imageTypes";
+import { confirmDiscard } from "../../utils/device/discard";
+
+export function EditSheet({
+  image,
+  onClose,
+}: {
+  image: ArchiveImage;
+  onClose: () => void;
+}): ReactNode {
+  const { archive } = useWorkspace();
+  const [opened] = useState(() => editFormOf(image));
+  const save = useAction(
+    "Editing an image",
+    async (values: EditForm) => {
+      await editImages(archive, [image.id], changeBetween(opened, values));
+      onClose();
+    },
+    { inline: true },
+  );
+  const form = useFormik({
+    initialValues: opened,
+    validationSchema: editSchema,
+    onSubmit: save.run,
+  });
+
+  async function close(): Promise<void> {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  }
+
+  const refused =
+    form.submitCount > 0 && !form.isValid ? "Correct the marked field first." : undefined;
+  return (
+    <FormikProvider value={form}>
+      <Sheet
+        title="Edit image"
+        onClose={close}
+        footer={
+          <>
+            <ErrorText message={save.error ?? refused} />
+            <Button tone="green" label="Save" busy={save.busy} onPress={form.submitForm} />
+          </>
+        }
+      >
+        <TextField name="title" label="Title" />
+        <SpecimenField />
+        <MagnificationField />
+        <TextField name="stain" label="Stain" placeholder="Iodine, methylene blue …" />
+        <CategoryField />
+        <TagsField />
+      </Sheet>
+    </FormikProvider>
+  );
+}
