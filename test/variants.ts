@@ -161,3 +161,9 @@ export async function drawVariants(): Promise<Variant[]> {
   });
   return Promise.all(variants);
 }
+
+/** The same JPEG picture in bytes of its own. */
+export function withComment(jpeg: Buffer, text: string) {
+  const comment = Buffer.from([0xff, 0xfe, 0, text.length + 2, ...Buffer.from(text)]);
+  return Buffer.concat([jpeg.subarray(0, 2), comment, jpeg.subarray(2)]);
+}

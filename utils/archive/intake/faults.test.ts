@@ -19,6 +19,7 @@ import {
   storedPath,
 } from "../../../test/intake";
 import { drawSlide, seededRandom } from "../../../test/pictures";
+import { withComment } from "../../../test/variants";
 import { deviceFolder } from "../../../test/deviceFolder";
 import { incomingFile, prepareStorage } from "../../device/incoming";
 import { openArchive } from "../archive";
@@ -35,19 +36,13 @@ beforeAll(async () => {
   interceptStorage();
 });
 
-/** The picture with a comment that makes its bytes its own. */
-function photoMarked(mark) {
-  const comment = Buffer.from([0xff, 0xfe, 0, mark.length + 2, ...Buffer.from(mark)]);
-  return Buffer.concat([picture.subarray(0, 2), comment, picture.subarray(2)]);
-}
-
 /** Presses the shutter in quick succession. The camera writes each photo in two steps, in order. */
 function press(archive, seed, count) {
   const camera = pLimit(1);
   return Array.from({ length: count }, async (_, index) => {
     const pressedMs = Date.UTC(2027, 0, 1) + seed * 60_000 + index * 150;
     const capturedAt = new Date(pressedMs).toISOString().replace("Z", "+00:00");
-    const bytes = photoMarked(capturedAt);
+    const bytes = withComment(picture, capturedAt);
     let isTaken = false;
     function write(file, part) {
       fs.writeFileSync(file, part);
@@ -100,7 +95,7 @@ async function run(opened, seed) {
   const before = new Set((await allImages(opened)).map(({ id }) => id));
 
   planFault(FAULTS[seed % FAULTS.length], below(22 * (presses + picks)));
-  const files = Array.from({ length: picks }, () => photoMarked(`${seed} ${below(3)}`));
+  const files = Array.from({ length: picks }, () => withComment(picture, `${seed} ${below(3)}`));
   const [{ imported }, ...shots] = await Promise.all([
     importPicked(opened, { ...files }),
     ...press(opened, seed, presses),
