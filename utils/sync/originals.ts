@@ -1,6 +1,8 @@
 // A restored image's original stays on the server until it is opened or exported.
 import type { Workspace } from "../account/workspace";
 import { hasStatus } from "../api/error";
+import type { BackupApi } from "../api/types";
+import type { Archive } from "../archive/archive";
 import { originalPathFor } from "../archive/paths";
 import { readImages, setImageFiles } from "../db/images";
 import { fileSize, hashFile, moveFile, removeFile } from "../device/files";
@@ -9,6 +11,21 @@ import { createLanes } from "../lanes";
 const DELETED = "This image has been deleted.";
 
 const inLane = createLanes();
+
+/** Puts an image's file at `path` only if it has this hash. */
+export async function downloadChecked(
+  archive: Archive,
+  api: BackupApi,
+  id: string,
+  sha256: string,
+  path: string,
+): Promise<void> {
+  const draft = `${archive.id}/downloads/${id}`;
+  await api.download(id, "original", draft);
+  if ((await hashFile(draft)) === sha256) return moveFile(draft, path);
+  await removeFile(draft);
+  throw new Error("The image was damaged on its way here. Try again.");
+}
 
 async function fetchOriginal({ archive, account }: Workspace, id: string): Promise<void> {
   const [image] = await readImages(archive.db, [id]);
@@ -23,17 +40,12 @@ async function fetchOriginal({ archive, account }: Workspace, id: string): Promi
   if (!account) {
     throw image.remoteKey ? new Error("Sign in to fetch the original from your backup.") : missing;
   }
-  const draft = `${archive.id}/downloads/${id}`;
-  await account.api.download(id, "original", draft).catch((error: unknown) => {
-    throw hasStatus(error, 404) ? missing : error;
-  });
-  if ((await hashFile(draft)) !== image.sha256) {
-    await removeFile(draft);
-    throw new Error("The original was damaged on its way here. Try again.");
-  }
-
   const originalPath = image.originalPath ?? originalPathFor(archive.id, id, image.mime);
-  await moveFile(draft, originalPath);
+  await downloadChecked(archive, account.api, id, image.sha256, originalPath).catch(
+    (error: unknown) => {
+      throw hasStatus(error, 404) ? missing : error;
+    },
+  );
   const kept = await archive.db.write(async (tx) => {
     const [now] = await readImages(tx, [id]);
     const thumbState = now?.thumbState === "remote" ? "due" : undefined;

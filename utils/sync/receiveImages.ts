@@ -54,7 +54,7 @@ function withoutCategory(record: ImageRecord, unknown: Set<string>): ImageRecord
 function merge(local: StoredImage, remote: ImageRecord, sent?: ImageEdit): StoredImage {
   const merged = reconcile(local, remote, sent);
   const { notesEditorName } = merged.stamps.notes === remote.stamps.notes ? remote : local;
-  return { ...merged, notesEditorName, updatedAt: editFrom(merged).updatedAt };
+  return { ...merged, notesEditorName, updatedAt: remote.updatedAt };
 }
 
 function differs(local: StoredImage, merged: StoredImage): boolean {

@@ -27,7 +27,7 @@ export function accountCalls(state: MemoryState, caller: Caller, token: string |
       const { password, backupOn = false, ...named } = parse(registrationSchema, body);
       if (withEmail(named.email)) throw refusal("emailTaken");
       const createdAt = nextStamp(state.now());
-      const user = { id: newId(), ...named, createdAt, backupOn, notificationsOn: false };
+      const user = { id: newId(), ...named, createdAt, backupOn, notificationsOn: true };
       state.users.set(user.id, { user, password });
       return signIn(user);
     },

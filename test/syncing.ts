@@ -1,0 +1,173 @@
+// Devices that sync with one in-memory server, on Jest's fake clock.
+import fs from "node:fs";
+import { randomUUID } from "node:crypto";
+import type { ImageFields } from "../contract/images";
+import { createMemoryServer, type Call, type MemoryServer } from "../utils/api/memoryServer";
+import type { Api } from "../utils/api/types";
+import type { Archive } from "../utils/archive/archive";
+import { readClock } from "../utils/archive/capturedAt";
+import { editImages } from "../utils/archive/edit";
+import { originalPathFor, thumbPathFor } from "../utils/archive/paths";
+import { insertImage, readImages, setImageFiles } from "../utils/db/images";
+import { readQueueSummary } from "../utils/db/queueSummary";
+import { writeFile } from "../utils/device/files";
+import { newId } from "../utils/device/ids";
+import { startEngine, type Engine } from "../utils/sync/engine";
+import type { SyncStatus } from "../utils/sync/link";
+import { queueImages, setBackup } from "../utils/sync/queue";
+import { signUp } from "./apiForms";
+import { hashOf, newArchive, storedPath } from "./intake";
+import { setConnected } from "./standins/@react-native-community/netinfo";
+
+export { setConnected };
+
+/** Lets this much time pass, and whatever it sets off finish. */
+export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+export const never = () => new Promise<never>(() => {});
+
+/** Archives any bytes as a shot, which to syncing is all that an original is. */
+export async function addImage(
+  archive: Archive,
+  { bytes = Buffer.from(randomUUID()), ...fields }: { bytes?: Buffer } & Partial<ImageFields> = {},
+) {
+  const id = newId();
+  const originalPath = originalPathFor(archive.id, id, "image/jpeg");
+  await writeFile(originalPath, new Uint8Array(bytes));
+  await archive.db.write(async (tx) => {
+    await insertImage(tx, {
+      id,
+      capturedAt: readClock(),
+      timeSource: "shutter",
+      sha256: hashOf(bytes),
+      mime: "image/jpeg",
+      bytes: bytes.length,
+      width: 4,
+      height: 3,
+      originalPath,
+      thumbPath: null,
+      thumbState: "due",
+    });
+    await queueImages(tx, "create", [id]);
+  });
+  await editImages(archive, [id], fields);
+  return id;
+}
+
+export async function addThumbnail(archive: Archive, id: string, bytes = Buffer.from(id)) {
+  const thumbPath = thumbPathFor(archive.id, id);
+  await writeFile(thumbPath, new Uint8Array(bytes));
+  await archive.db.write((tx) => setImageFiles(tx, id, { thumbPath, thumbState: "made" }));
+}
+
+export const storedBytes = (path: string | null) => fs.readFileSync(storedPath(path!));
+
+const open: Device[] = [];
+
+export class Device {
+  status: Partial<SyncStatus> = {};
+  private engine?: Engine;
+
+  private constructor(
+    public archive: Archive,
+    readonly api: Api,
+  ) {}
+
+  static async open(api: Api, { backup = true } = {}) {
+    const device = new Device(await newArchive(), api);
+    open.push(device);
+    await setBackup(device.archive, backup);
+    device.start();
+    return device;
+  }
+
+  get workspace() {
+    const user = { id: "", displayName: "Teacher", email: null };
+    return { archive: this.archive, account: { user, api: this.api } };
+  }
+
+  start() {
+    this.engine = startEngine(this.archive, this.api, (status) =>
+      Object.assign(this.status, status),
+    );
+  }
+
+  async stop() {
+    await this.engine?.stop();
+  }
+
+  refresh() {
+    this.engine?.refresh();
+  }
+
+  async pull() {
+    this.refresh();
+    await pass();
+  }
+
+  async image(id: string) {
+    return (await readImages(this.archive.db, [id]))[0];
+  }
+
+  queue() {
+    return readQueueSummary(this.archive.db);
+  }
+}
+
+export async function closeDevices() {
+  for (const device of open.splice(0)) {
+    await device.stop();
+    await device.archive.db.close();
+  }
+}
+
+/** Gives each test of the file the fake clock, a connection, and closed devices afterwards. */
+export function onFakeClock() {
+  beforeEach(() => {
+    jest.useFakeTimers({ now: Date.UTC(2027, 0, 6), doNotFake: ["nextTick", "queueMicrotask"] });
+    setConnected(true);
+  });
+  afterEach(async () => {
+    await closeDevices();
+    jest.useRealTimers();
+  });
+}
+
+/** A server with one account, and one device signed in to it. */
+export async function oneDevice({ backup = true, pageSize = 500 } = {}) {
+  const server = createMemoryServer({ pageSize });
+  const { api, token, user } = await signUp((token) => server.connect({ token }));
+  const device = await Device.open(api, { backup });
+  await pass();
+  const remote = (id: string) => server.state.images.get(id)?.record;
+  return { server, api, token, user, device, archive: device.archive, remote };
+}
+
+/** Every call from now on, with the time at which it was made. */
+export function watch(server: MemoryServer) {
+  const calls: (Call & { at: number })[] = [];
+  const { network } = server;
+  server.network = (call, deliver) => {
+    calls.push({ ...call, at: Date.now() });
+    return network(call, deliver);
+  };
+  return calls;
+}
+
+/** The server answers the next call of this name at once, but the answer waits to be let through. */
+export function holdAnswer(server: MemoryServer, name: Call["name"]) {
+  const { network } = server;
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  server.network = async (call, deliver) => {
+    if (call.name !== name) return network(call, deliver);
+    server.network = network;
+    const answer = await deliver();
+    await released;
+    return answer;
+  };
+  return async () => {
+    release();
+    await pass();
+  };
+}

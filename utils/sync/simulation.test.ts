@@ -1,0 +1,168 @@
+// Three devices with wrong clocks edit one archive over a network that drops, repeats and reorders.
+import * as expoCrypto from "expo-crypto";
+import { signUp } from "../../test/apiForms";
+import { allImages, hashOf } from "../../test/intake";
+import { seededRandom } from "../../test/pictures";
+import { addImage, addThumbnail, Device, onFakeClock, pass, storedBytes } from "../../test/syncing";
+import { mergeLinks } from "../../contract/merge";
+import { LABEL_KINDS } from "../../contract/labels";
+import { ApiError } from "../api/error";
+import { createMemoryServer, workingNetwork } from "../api/memoryServer";
+import {
+  deleteImages,
+  finishDeleting,
+  removeDiscardedFiles,
+  undoDelete,
+} from "../archive/deletion";
+import { editImages } from "../archive/edit";
+import { createLabel, deleteLabel, editLabel } from "../archive/labels";
+import { findLabel, readLabels } from "../db/labels";
+import { errorLog } from "../device/errorLog";
+import { ensureOriginal } from "./originals";
+import { retryAll, setBackup } from "./queue";
+
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 8);
+const STEPS = 250;
+const HOUR = 3_600_000;
+const CLOCK_ERRORS = [0, 5 * HOUR, -48 * HOUR];
+const NAMES = ["onion", "leek", "moss"];
+
+onFakeClock();
+afterEach(() => jest.restoreAllMocks());
+
+async function contents({ archive }: Device) {
+  const labels = (await readLabels(archive.db)).filter(({ deletedAt }) => !deletedAt);
+  return {
+    labels: labels.sort((a, b) => a.id.localeCompare(b.id)),
+    images: (await allImages(archive))
+      .map(({ originalPath: _original, updatedAt: _written, thumbPath, links, ...image }) => ({
+        ...image,
+        links: mergeLinks([], links),
+        thumb: thumbPath && hashOf(storedBytes(thumbPath)),
+      }))
+      .sort((a, b) => a.id.localeCompare(b.id)),
+  };
+}
+
+async function simulate(seed: number) {
+  const random = seededRandom(seed);
+  const pick = <T>(from: readonly T[]) => from[Math.floor(random() * from.length)];
+  jest.spyOn(expoCrypto, "getRandomValues").mockImplementation((array) => {
+    for (let at = 0; at < array.length; at++) array[at] = random() * 256;
+    return array;
+  });
+
+  const server = createMemoryServer({ pageSize: 3 });
+  const { api } = await signUp((token) => server.connect({ token }));
+  const devices = [await Device.open(api), await Device.open(api), await Device.open(api)];
+  const originals = new Map<string, string>();
+
+  const inFlight: (() => unknown)[] = [];
+  server.network = (_call, deliver) =>
+    new Promise((resolve, reject) => {
+      const lose = () => reject(new ApiError(null));
+      const stray = () => deliver().catch(() => {});
+      const answer = async () => {
+        const outcome = deliver();
+        await outcome.catch(() => {});
+        inFlight.push(random() < 0.1 ? lose : () => resolve(outcome));
+      };
+      if (random() < 0.1) inFlight.push(stray);
+      inFlight.push(random() < 0.08 ? lose : answer);
+    });
+
+  async function act({ archive }: Device) {
+    const image = pick(await allImages(archive));
+    const ids = image ? [image.id] : [];
+    const label = pick((await readLabels(archive.db)).filter(({ deletedAt }) => !deletedAt));
+    const [kind, name] = [label?.kind ?? pick(LABEL_KINDS), pick(NAMES)];
+    const isFree = !(await findLabel(archive.db, kind, name));
+    const text = `${Math.floor(random() * 100)}`;
+
+    await pick<() => Promise<unknown> | unknown>([
+      async () => {
+        const bytes = Buffer.from(`${seed} ${random()}`);
+        const id = await addImage(archive, { bytes });
+        originals.set(id, hashOf(bytes));
+        await addThumbnail(archive, id);
+      },
+      () => editImages(archive, ids, { title: text }),
+      () => editImages(archive, ids, { notes: text, magnification: pick([null, 40, 400]) }),
+      () => editImages(archive, ids, { addTags: [name] }),
+      () => editImages(archive, ids, { removeTags: [name] }),
+      () => editImages(archive, ids, { categoryId: label?.kind === "category" ? label.id : null }),
+      () =>
+        label?.kind === "collection" &&
+        editImages(archive, ids, { [pick(["addCollections", "removeCollections"])]: [label.id] }),
+      async () => {
+        const kind = pick(LABEL_KINDS);
+        if (!(await findLabel(archive.db, kind, name))) await createLabel(archive, kind, { name });
+      },
+      () => label && isFree && editLabel(archive, kind, label.id, { name }),
+      () => label && random() < 0.3 && deleteLabel(archive, label.id),
+      async () => {
+        await deleteImages(archive, ids);
+        if (random() < 0.7) return undoDelete(archive, ids);
+        await finishDeleting(archive);
+        originals.delete(ids[0]);
+      },
+      () => setBackup(archive, random() < 0.8),
+    ])();
+  }
+
+  let restoreServer = server.snapshot();
+  for (let step = 0; step < STEPS; step++) {
+    const which = Math.floor(random() * devices.length);
+    const device = devices[which];
+    const now = Date.now();
+    jest.setSystemTime(now + CLOCK_ERRORS[which]);
+    if (random() < 0.6) await act(device);
+    jest.setSystemTime(now);
+
+    const event = random();
+    if (event < 0.02) await device.stop().then(() => device.start());
+    else if (event < 0.03) restoreServer = server.snapshot();
+    else if (event < 0.04 && seed % 2 === 1) restoreServer();
+    else if (event < 0.3) device.refresh();
+    await pass(pick([1, 500, 6000]));
+    for (let turns = random() * 10; turns > 1 && inFlight.length > 0; turns--) {
+      await inFlight.splice(Math.floor(random() * inFlight.length), 1)[0]();
+      await pass();
+    }
+  }
+
+  server.network = workingNetwork;
+  while (inFlight.length > 0) await inFlight.pop()!();
+  await pass();
+  for (const { archive } of devices) {
+    await setBackup(archive, true);
+    await retryAll(archive);
+  }
+  await pass(HOUR / 4);
+  return { devices, originals };
+}
+
+test.each(Array.from({ length: RUNS }, (_, seed) => seed))(
+  "three devices end equal, with every original (seed %i)",
+  async (seed) => {
+    errorLog.set([]);
+    const { devices, originals } = await simulate(seed);
+
+    const [first, ...others] = await Promise.all(devices.map(contents));
+    for (const other of others) expect(other).toEqual(first);
+    expect(new Map(first.images.map(({ id, sha256 }) => [id, sha256]))).toEqual(originals);
+    expect(originals.size).toBeGreaterThan(0);
+    const names = first.labels.map(({ kind, name }) => `${kind} ${name}`);
+    expect(names).toEqual([...new Set(names)]);
+    expect(errorLog.get().filter(({ message }) => !/reach|not found/.test(message))).toEqual([]);
+
+    for (const device of devices) {
+      expect(await device.queue()).toEqual({ waiting: 0, failed: 0 });
+      await removeDiscardedFiles(device.archive);
+      for (const [id, hash] of originals) {
+        expect((await device.image(id)).syncState).toBe("synced");
+        expect(hashOf(storedBytes(await ensureOriginal(device.workspace, id)))).toBe(hash);
+      }
+    }
+  },
+);
