@@ -74,14 +74,16 @@ async function receive(tx: Transaction, images: StoredImage[]): Promise<string[]
   );
 
   const spare: string[] = [];
+  const merged: StoredImage[] = [];
   for (const image of images) {
-    const twin = twins.get(image.id);
+    const { id, originalPath } = image;
+    const twin = twins.get(id);
     if (!twin) continue;
-    await updateImages(tx, [mergeImage(twin, editFrom(image))]);
-    if (twin.originalPath === null)
-      await setImageFiles(tx, twin.id, { originalPath: image.originalPath });
-    else if (twin.originalPath !== image.originalPath) spare.push(image.id);
+    merged.push(mergeImage(twin, editFrom(image)));
+    if (twin.originalPath === null) await setImageFiles(tx, id, { originalPath });
+    else if (twin.originalPath !== originalPath) spare.push(id);
   }
+  await updateImages(tx, merged);
   await queueImages(tx, "update", [...twins.keys()]);
   return spare;
 }

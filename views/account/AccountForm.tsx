@@ -65,7 +65,7 @@ export function AccountForm({ prompt }: { prompt: SignInPrompt }): ReactNode {
             kind="small"
             role="alert"
             padding="$3"
-            borderRadius="$card"
+            borderRadius="$panel"
             color="$blueText"
             backgroundColor="$blueFill"
           >

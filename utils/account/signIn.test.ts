@@ -1,0 +1,199 @@
+import { Alert } from "react-native";
+import {
+  addPhotos,
+  inSession,
+  SCHOOL,
+  TEACHER,
+  titlesInSession,
+  withFreshDevice,
+} from "../../test/accounts";
+import { answerDialogs } from "../../test/launchApp";
+import { allImages } from "../../test/intake";
+import { failing, workingNetwork } from "../api/memoryServer";
+import { editImages } from "../archive/edit";
+import { readQueueSummary } from "../db/queueSummary";
+import { readBackup } from "../db/syncSettings";
+import { notice } from "../device/notices";
+import { chooseBackup, tellBackupChoice } from "./backupChoice";
+import { registry } from "./registry";
+import { offerAccount, session, signInPrompt } from "./session";
+import { createAccount, signIn, startWithoutAccount } from "./signIn";
+import { revokeTokens, signOut, unrevoked } from "./signOut";
+
+const { servers, serverAt } = withFreshDevice();
+const CLUB = "https://club.example.org";
+const PUPIL = { ...TEACHER, displayName: "Pupil A", email: "pupil.a@example.org" };
+
+const add = (...titles) => inSession(({ archive }) => addPhotos(archive, ...titles));
+const waiting = () =>
+  inSession(async ({ archive }) => (await readQueueSummary(archive.db)).waiting);
+
+async function teacherWithOnion() {
+  await createAccount(SCHOOL, TEACHER);
+  await add("Onion");
+  signOut();
+  await revokeTokens();
+}
+
+describe("photos taken without an account", () => {
+  beforeEach(async () => {
+    startWithoutAccount();
+    await add("Moss", "Yeast");
+  });
+
+  test("join the account on a yes, and are due for backup", async () => {
+    const dialog = answerDialogs("Add");
+    await createAccount(SCHOOL, { ...TEACHER, backupOn: true });
+    expect(dialog.mock.calls[0][0]).toBe("Add these 2 photos to this account?");
+    expect(await titlesInSession()).toEqual(["Moss", "Yeast"]);
+    expect(await waiting()).toBe(2);
+
+    startWithoutAccount();
+    expect(await titlesInSession()).toEqual([]);
+  });
+
+  test("stay where they are on a no, and can join later", async () => {
+    answerDialogs("Leave");
+    await teacherWithOnion();
+    startWithoutAccount();
+    expect(await titlesInSession()).toEqual(["Moss", "Yeast"]);
+
+    answerDialogs("Add");
+    await signIn(SCHOOL, TEACHER);
+    expect(await titlesInSession()).toEqual(["Moss", "Onion", "Yeast"]);
+    expect(await waiting()).toBe(0);
+  });
+});
+
+test("two people on one device each see only their own", async () => {
+  await teacherWithOnion();
+  await createAccount(SCHOOL, PUPIL);
+  expect(await titlesInSession()).toEqual([]);
+  await signIn(SCHOOL, TEACHER);
+  expect(await titlesInSession()).toEqual(["Onion"]);
+});
+
+describe("an account's last password", () => {
+  beforeEach(teacherWithOnion);
+
+  test("is not kept", () => {
+    expect(JSON.stringify(registry.get())).not.toContain(TEACHER.password);
+  });
+
+  test("opens its archive while the server is unreachable, and no other password does", async () => {
+    serverAt().network = failing(null);
+    await expect(signIn(SCHOOL, { ...TEACHER, password: "guess" })).rejects.toThrow("Can't reach");
+    expect(session.get()).toBeNull();
+
+    await signIn(SCHOOL, TEACHER);
+    expect(notice.get().text).toMatch(/^Opened without the server/);
+    expect(await titlesInSession()).toEqual(["Onion"]);
+    expect(await inSession(async ({ account }) => account)).toBeNull();
+  });
+
+  test("finds its archive at a server's new address, without asking", async () => {
+    servers.set(CLUB, serverAt());
+    await signIn(CLUB, TEACHER);
+    expect(session.get().token).toBeDefined();
+    expect(await titlesInSession()).toEqual(["Onion"]);
+  });
+
+  test("opens it after a reset, and registering again keeps it, outside its old labs", async () => {
+    servers.delete(SCHOOL);
+    await signIn(SCHOOL, TEACHER);
+    await inSession(async ({ archive }) => {
+      const [{ id }] = await allImages(archive);
+      await editImages(archive, [id], { labId: "0b0e7a52-8d4c-4d0e-9a51-6f3f6b1c2d3e" });
+    });
+    offerAccount();
+    await createAccount(SCHOOL, { ...TEACHER, password: "a new password" });
+
+    const images = await inSession(({ archive }) => allImages(archive));
+    expect(images).toMatchObject([{ title: "Onion", labId: null }]);
+    expect(await waiting()).toBe(0);
+  });
+
+  test("offers the archive to an account elsewhere, and leaves it on a no", async () => {
+    answerDialogs("Leave");
+    await createAccount(CLUB, TEACHER);
+    expect(Alert.alert).toHaveBeenCalledTimes(1);
+    expect(await titlesInSession()).toEqual([]);
+    await signIn(SCHOOL, TEACHER);
+    expect(await titlesInSession()).toEqual(["Onion"]);
+  });
+
+  test.each([
+    ["another server", CLUB],
+    ["the reset server", SCHOOL],
+  ])("is needed by whoever registers the same e-mail on %s", async (_where, url) => {
+    servers.delete(SCHOOL);
+    await createAccount(url, { ...TEACHER, password: "someone else's" });
+    expect(await titlesInSession()).toEqual([]);
+
+    signOut();
+    await signIn(SCHOOL, TEACHER);
+    expect(await titlesInSession()).toEqual(["Onion"]);
+  });
+
+  test("is needed even where another server gives out the same user id", async () => {
+    const [{ user }] = registry.get().accounts;
+    serverAt(CLUB).state.users.set(user.id, { user, password: "someone else's" });
+    await signIn(CLUB, { ...TEACHER, password: "someone else's" });
+    expect(await titlesInSession()).toEqual([]);
+  });
+
+  test("gives way to one that the server's keeper has set", async () => {
+    const [account] = serverAt().state.users.values();
+    account.password = "set by the keeper";
+    await signIn(SCHOOL, { ...TEACHER, password: account.password });
+    expect(await titlesInSession()).toEqual(["Onion"]);
+    await expect(signIn(SCHOOL, TEACHER)).rejects.toThrow("Wrong e-mail or password");
+  });
+});
+
+test("a refused token returns to Sign-in, says why and keeps the archive", async () => {
+  await createAccount(SCHOOL, TEACHER);
+  await add("Onion");
+  serverAt().state.tokens.clear();
+  await expect(inSession(({ account }) => account.api.changes(null))).rejects.toThrow();
+  expect(session.get()).toBeNull();
+  expect(signInPrompt.get().reason).toMatch(/signed you out/);
+
+  await signIn(SCHOOL, TEACHER);
+  expect(await titlesInSession()).toEqual(["Onion"]);
+});
+
+test("signing out works offline, and the token is revoked once it can be", async () => {
+  await createAccount(SCHOOL, TEACHER);
+  serverAt().network = failing(null);
+  signOut();
+  await revokeTokens();
+  expect([session.get(), serverAt().state.tokens.size]).toEqual([null, 1]);
+
+  serverAt().network = workingNetwork;
+  await revokeTokens();
+  expect([unrevoked.get(), serverAt().state.tokens.size]).toEqual([[], 0]);
+});
+
+test("backup turned off while offline is off on the account's next device", async () => {
+  await createAccount(SCHOOL, { ...TEACHER, backupOn: true });
+  serverAt().network = failing(null);
+  await inSession(({ archive }) => chooseBackup(archive, false));
+  serverAt().network = workingNetwork;
+  await tellBackupChoice();
+
+  registry.set({ ...registry.get(), accounts: [] });
+  await signIn(SCHOOL, TEACHER);
+  expect(await inSession(({ archive }) => readBackup(archive.db))).toMatchObject({ on: false });
+});
+
+test("nothing goes over plain HTTP until the user agrees", async () => {
+  const url = "http://192.168.1.20:3000";
+  answerDialogs("Cancel");
+  await createAccount(url, TEACHER);
+  expect([session.get(), servers.has(url)]).toEqual([null, false]);
+
+  answerDialogs("Continue anyway");
+  await createAccount(url, TEACHER);
+  expect(session.get().identity.serverUrl).toBe(url);
+});
