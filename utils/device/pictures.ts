@@ -7,11 +7,11 @@ import { FOR_THUMBNAIL, isDeep, toBitmap, type Bounds } from "../formats/bitmap"
 import type { Bytes, Size } from "../formats/bytes";
 import type { OpenUri, StoredPicture } from "./fileTypes";
 import { openUri, readFile, scratchFile } from "./files";
+import { VIEWING_PIXELS } from "./reducedEdge";
 
 export const DECODERS_AT_ONCE = 2;
 
-/** Android refuses to draw a bitmap over 100 MB. */
-const FOR_VIEWING: Bounds = { edge: 16_384, pixels: 24_000_000 };
+const FOR_VIEWING: Bounds = { edge: 16_384, pixels: VIEWING_PIXELS };
 
 /** These may be see-through, which Android would turn black in a JPEG. */
 const MAY_HAVE_ALPHA = ["image/png", "image/webp", "image/avif"];
