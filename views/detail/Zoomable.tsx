@@ -36,16 +36,16 @@ export function Zoomable({
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const view = useRef<View>(null);
-  const [zoom, setZoom] = useState<ResumableZoomRefType | null>(null);
+  const zoom = useRef<ResumableZoomRefType>(null);
   const [frame, setFrame] = useState<Size>();
   const fitted = frame && fitInside(size, frame);
   const deepest = fitted ? deepestScale(size, fitted) : 1;
 
   function rescale(focus: Point, to: (scale: number) => number, animate: boolean): void {
-    if (!zoom) return;
-    const now = zoom.getState();
+    if (!zoom.current) return;
+    const now = zoom.current.getState();
     const scale = Math.min(Math.max(to(now.scale), 1), deepest);
-    zoom.setTransformState(zoomAbout(now, focus, scale), animate);
+    zoom.current.setTransformState(zoomAbout(now, focus, scale), animate);
   }
 
   const onWheel = useEffectEvent((distance: number, at: Point) =>
@@ -62,7 +62,7 @@ export function Zoomable({
     });
 
   function onSwipe(direction: string): void {
-    if (zoom?.getState().scale !== 1) return;
+    if (zoom.current?.getState().scale !== 1) return;
     if (direction === "left") onNext?.();
     if (direction === "right") onPrevious?.();
   }
@@ -80,7 +80,7 @@ export function Zoomable({
         {fitted && (
           <ResumableZoom
             key={`${frame.width} ${frame.height}`}
-            ref={setZoom}
+            ref={zoom}
             extendGestures
             tapsEnabled={false}
             maxScale={deepest}
