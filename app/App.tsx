@@ -11,6 +11,7 @@ import { keepDeviceTidy } from "../utils/account/upkeep";
 import { storageAccess } from "../utils/device/storageAccess";
 import { SignInScreen } from "../views/account/SignInScreen";
 import { StorageBlockedScreen } from "../views/start/StorageBlockedScreen";
+import { CrashGuard } from "./CrashGuard";
 import { Navigation } from "./Navigation";
 import { Providers } from "./Providers";
 import { WorkspaceProvider } from "./WorkspaceProvider";
@@ -48,7 +49,9 @@ function CurrentSession(): ReactNode {
   if (current === null) return <SignInScreen />;
   return (
     <WorkspaceProvider session={current}>
-      <Navigation />
+      <CrashGuard>
+        <Navigation />
+      </CrashGuard>
     </WorkspaceProvider>
   );
 }

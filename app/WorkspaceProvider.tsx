@@ -3,14 +3,15 @@ import { Provider } from "react-redux";
 import { Loading } from "../components/Loading";
 import { useSessionStore } from "../hooks/useSessionStore";
 import type { Session } from "../utils/account/session";
-import { OpenFailedScreen } from "../views/start/OpenFailedScreen";
+import { FailedScreen } from "../views/start/FailedScreen";
 
 export function WorkspaceProvider({
   session,
   children,
 }: PropsWithChildren<{ session: Session }>): ReactNode {
   const { store, error, retry } = useSessionStore(session);
-  if (error !== undefined) return <OpenFailedScreen cause={error} onRetry={retry} />;
+  if (error !== undefined)
+    return <FailedScreen title="Your archive did not open" cause={error} onRetry={retry} />;
   if (!store) return <Loading label="Opening your archive" />;
   return <Provider store={store}>{children}</Provider>;
 }

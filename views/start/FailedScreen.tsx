@@ -3,16 +3,17 @@ import { Button } from "../../components/Button";
 import { StateMessage } from "../../components/StateMessage";
 
 interface Props {
+  title: string;
   cause: string;
   onRetry: () => void;
 }
 
-export function OpenFailedScreen({ cause, onRetry }: Props): ReactNode {
+export function FailedScreen({ title, cause, onRetry }: Props): ReactNode {
   return (
     <StateMessage
       icon="alert-circle-outline"
-      title="Your archive did not open"
-      message={`Nothing in it was changed. ${cause}`}
+      title={title}
+      message={`Your photos are as they were. ${cause}`}
     >
       <Button label="Try again" onPress={onRetry} />
     </StateMessage>

@@ -1,0 +1,30 @@
+// Opening an image and reading what Image Detail says of it.
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import { expect, type Page } from "@playwright/test";
+import { button, openTab, text, tiles } from "./screen";
+
+export const capturedAt = (page: Page) => page.getByTestId("captured-at");
+
+export const recordedHash = (page: Page) =>
+  text(page, /^[\da-f]{64}$/)
+    .first()
+    .innerText();
+
+/** From the tabs, by its place in the Archive. */
+export async function openImage(page: Page, place = 0) {
+  await openTab(page, "Archive");
+  await tiles(page).nth(place).click();
+  await expect(capturedAt(page)).toBeVisible();
+}
+
+export const goBack = (page: Page) => button(page, "Back").last().click();
+
+export async function shareOriginal(page: Page, control = "Share original") {
+  const starting = page.waitForEvent("download");
+  await button(page, control).click();
+  const download = await starting;
+  const bytes = fs.readFileSync(await download.path());
+  const sha256 = createHash("sha256").update(bytes).digest("hex");
+  return { name: download.suggestedFilename(), bytes, sha256 };
+}
