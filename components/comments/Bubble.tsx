@@ -27,9 +27,9 @@ export function Bubble({ comment, mine, now, onOptions }: Props): ReactNode {
           marginRight={onOptions ? 0 : "$5"}
           paddingHorizontal="$3"
           paddingVertical={10}
-          borderRadius="$card"
-          borderBottomLeftRadius={mine ? "$card" : 4}
-          borderBottomRightRadius={mine ? 4 : "$card"}
+          borderRadius="$panel"
+          borderBottomLeftRadius={mine ? "$panel" : 4}
+          borderBottomRightRadius={mine ? 4 : "$panel"}
           backgroundColor={mine ? "$blueFill" : "$card"}
         >
           <Text userSelect="text">{body}</Text>

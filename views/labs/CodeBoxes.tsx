@@ -26,7 +26,7 @@ export function CodeBoxes({ code, invalid, onChangeText, onSubmit }: Props): Rea
             minHeight={72}
             alignItems="center"
             justifyContent="center"
-            borderRadius="$card"
+            borderRadius="$panel"
             borderWidth={2}
             borderColor={invalid ? "$redText" : index === current ? "$tint" : "$line"}
             backgroundColor="$card"

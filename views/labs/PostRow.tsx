@@ -37,7 +37,7 @@ export const PostRow = memo(function PostRow(post: Post & { now: number }): Reac
       aria-label={[title, facts, author, when(post, now), comments].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("ImageDetail", { id })}
     >
-      <XStack padding="$2" gap="$3" borderRadius="$card" backgroundColor="$card">
+      <XStack padding="$2" gap="$3" borderRadius="$panel" backgroundColor="$card">
         <Thumbnail thumbPath={thumbPath} thumbState={thumbState} mime={mime} size={THUMBNAIL} />
         <YStack flex={1} paddingVertical="$1" paddingRight="$2" gap="$1">
           <YStack flexGrow={1}>
