@@ -5,9 +5,10 @@ import { refusal } from "../../contract/refusals";
 import type { Workspace } from "../account/workspace";
 import { readLabImage } from "../db/labFeed";
 import { setLabFile } from "../db/labMirror";
-import { fileSize, hashFile, removeFile } from "../device/files";
-import { askServer } from "./actions";
+import { fileSize, removeFile } from "../device/files";
 import { createLanes } from "../lanes";
+import { downloadChecked } from "../sync/originals";
+import { askServer } from "./actions";
 import { mirrorOf } from "./mirror";
 
 const inLane = createLanes();
@@ -63,12 +64,8 @@ export async function ensureLabFile(workspace: Workspace, id: string): Promise<s
     if (known && (await fileSize(path)) !== null) return;
     const hash = expectedHash(image, mirrorOf(workspace).user.id);
     await askServer(workspace, "Loading the full image", (api) =>
-      api.download(id, "original", path),
+      downloadChecked(workspace.archive, api, id, hash, path),
     );
-    if ((await hashFile(path)) !== hash) {
-      await removeFile(path);
-      throw new Error("The image was damaged on its way here. Try again.");
-    }
     await keep(workspace, image, "original_path", path);
   });
   return path;
