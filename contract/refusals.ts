@@ -58,6 +58,10 @@ export function parse<T>(schema: Schema<T>, body: unknown): T {
   try {
     return schema.validateSync(body, { stripUnknown: true });
   } catch (error) {
-    throw error instanceof ValidationError ? new Refusal(400, error.message) : error;
+    // yup tries to cast first, and trips over an object that has a key such as "toString".
+    throw new Refusal(
+      400,
+      error instanceof ValidationError ? error.message : "A value is of the wrong type",
+    );
   }
 }

@@ -13,8 +13,8 @@ const POSITION_BYTES = new RegExp(
     /\x02\0[\x05\x0a]\0\x03\0\0\0[^]{4}\x03\0\x02\0[\x01\x02]\0\0\0[EW]/,
     // XMP in any namespace, or JSON.
     /(?:atitude|ongitude)(?:>|="|='|": ?"?)\s{0,20}[+-]?\d/,
-    // The three ways in which a video holds it.
-    /\xa9xyz\0[^]{3}[+-]\d\d/,
+    // The three ways in which a video holds it. With location off, some phones write zeros.
+    /\xa9xyz\0[^]{3}[+-][0.+-]{0,20}[1-9]/,
     /loci\0\0\0\0/,
     /quicktime\.location\.ISO6709/,
   ]

@@ -1,0 +1,161 @@
+import ExifReader from "exifreader";
+import fs from "node:fs";
+import sharp from "sharp";
+import { drawSlide } from "../../test/pictures";
+import { hasSamples, samplePath, samples } from "../../test/samples";
+import { sha256 } from "../../test/server/client";
+import { openSite } from "../../test/server/site";
+
+let site, lab;
+beforeAll(async () => {
+  site = await openSite();
+  lab = await site.addLab();
+});
+afterAll(() => site.close());
+
+const GPS = {
+  GPSLatitudeRef: "N",
+  GPSLatitude: "51/1 30/1 3230/100",
+  GPSLongitudeRef: "W",
+  GPSLongitude: "0/1 7/1 4366/100",
+};
+const XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+  <rdf:Description xmlns:scope="http://example.org/scope/" scope:SiteLatitude="51.508972"/></rdf:RDF></x:xmpmeta>`;
+const slide = () => drawSlide({ width: 160, height: 120 });
+const located = () =>
+  slide()
+    .withExif({ IFD0: { Model: "Scope" }, IFD3: GPS })
+    .withXmp(XMP);
+const pixels = async (file) => sha256(await sharp(file).raw().toBuffer());
+
+/** Read with another library than the server's. */
+function expectNoPosition(file) {
+  const tags = ExifReader.load(file);
+  expect(Object.keys(tags).filter((name) => /latitude|longitude/i.test(name))).toEqual([]);
+  expect(file.toString("latin1")).not.toMatch(/latitude|longitude|51\.508972/i);
+}
+
+async function share(file, mime = "image/jpeg") {
+  const id = await lab.member.addImage(file, { labId: lab.labId, mime });
+  const download = await lab.viewer.call(`GET /images/${id}/original`);
+  expect(sha256(await lab.member.ok(`GET /images/${id}/original`))).toBe(sha256(file));
+  const { memberFile } = await lab.viewer.ok(`GET /images/${id}`);
+  return { id, memberFile, status: download.status, copy: download.body };
+}
+
+function withSegment(jpeg, marker, payload) {
+  const header = Buffer.from([0xff, marker, 0, 0]);
+  header.writeUInt16BE(payload.length + 2, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), header, payload, jpeg.subarray(2)]);
+}
+
+test.each(["jpeg", "png", "webp", "avif"])(
+  "a %s reaches members as the same picture, without its position",
+  async (format) => {
+    const file = await located().toFormat(format).toBuffer();
+    const { memberFile, copy } = await share(file, `image/${format}`);
+    expect(memberFile).toEqual({
+      kind: "withoutPosition",
+      sha256: sha256(copy),
+      bytes: copy.length,
+    });
+    expectNoPosition(copy);
+    expect(ExifReader.load(copy).Model.description).toBe("Scope");
+    expect(await pixels(copy)).toBe(await pixels(file));
+  },
+);
+
+test("a file without a position reaches members untouched", async () => {
+  const file = await slide()
+    .withExif({ IFD0: { Model: "Scope" } })
+    .jpeg()
+    .toBuffer();
+  const { memberFile, copy } = await share(file);
+  expect([memberFile, sha256(copy)]).toEqual([{ kind: "original" }, sha256(file)]);
+});
+
+test.each([
+  ["XMP of an unknown namespace", () => slide().withXmp(XMP).jpeg().toBuffer()],
+  [
+    "a second picture after the first",
+    async () =>
+      Buffer.concat([
+        await slide().jpeg().toBuffer(),
+        await slide().withExif({ IFD3: GPS }).jpeg().toBuffer(),
+      ]),
+  ],
+  [
+    "a video after the picture",
+    async () =>
+      Buffer.concat([
+        await slide().jpeg().toBuffer(),
+        Buffer.from("\0\0\0\x1e\xa9xyz\0\x12\x15\xc7+51.508972-000.1288/", "latin1"),
+      ]),
+  ],
+])("a position in %s is removed", async (_place, draw) => {
+  const { memberFile, copy } = await share(await draw());
+  expect(memberFile.kind).toBe("withoutPosition");
+  expectNoPosition(copy);
+  expect(copy.length).toBeLessThanOrEqual((await slide().jpeg().toBuffer()).length);
+});
+
+test.each([
+  [
+    "a position in a segment that can't be rewritten",
+    async () =>
+      withSegment(
+        await slide().jpeg().toBuffer(),
+        0xe9,
+        await slide().withExif({ IFD3: GPS }).jpeg().toBuffer(),
+      ),
+  ],
+  ["bytes that are no picture", async () => Buffer.from("<html>51.508972</html>")],
+])("with %s, members get no original", async (_name, draw) => {
+  expect(await share(await draw())).toMatchObject({ status: 403, memberFile: { kind: "none" } });
+});
+
+test("an image that is moved into a lab later is settled without being asked for", async () => {
+  const id = await lab.member.addImage(await located().jpeg().toBuffer());
+  const live = await lab.viewer.listen();
+  await lab.member.ok(`PATCH /images/${id}`, { labId: lab.labId, updatedAt: new Date() });
+  expect((await live.next("image.updated")).image).toMatchObject({
+    remoteKey: expect.any(String),
+    memberFile: { kind: "withoutPosition" },
+  });
+});
+
+test.each([
+  ["jpeg", {}],
+  ["jpeg", { progressive: true }],
+  ["png", {}],
+])("a %s %j thumbnail reaches members with no metadata", async (format, options) => {
+  const picture = await located().toFormat(format, options).toBuffer();
+  const thumb = Buffer.concat([picture, Buffer.from("trailer 51.508972")]);
+  const id = await lab.member.addImage(picture, { labId: lab.labId });
+  await lab.member.ok(`PUT /images/${id}/thumb`, thumb);
+  const copy = await lab.viewer.ok(`GET /images/${id}/thumb`);
+  expect(copy.toString("latin1")).not.toMatch(/exif|scope|51\.508972/i);
+  expect(await pixels(copy)).toBe(await pixels(picture));
+});
+
+(hasSamples ? test : test.skip)(
+  "the samples reach members with no position, and their author byte for byte",
+  async () => {
+    for (const { name, expect: facts } of samples) {
+      const { memberFile, copy } = await share(fs.readFileSync(samplePath(name)), facts.mime);
+      expect([name, memberFile.kind]).toEqual([
+        name,
+        facts.hasPosition ? "withoutPosition" : "original",
+      ]);
+      if (facts.hasPosition) expectNoPosition(copy);
+      else expect(sha256(copy)).toBe(facts.sha256);
+    }
+  },
+);
+
+(hasSamples ? test : test.skip)("a position in a motion photo's video is removed", async () => {
+  const file = fs.readFileSync(samplePath("samsung-motion-photo.heic"));
+  file.write("+51.5089-000.1288", file.indexOf("+00.0000+000.0000"));
+  const { memberFile, copy } = await share(file, "image/heic");
+  expect([memberFile.kind, copy.includes("+51.5089")]).toEqual(["withoutPosition", false]);
+});
