@@ -12,7 +12,8 @@ export interface BrowserOptions extends BrowserContextOptions {
 
 export function launchBrowser(profile: string, options: BrowserOptions = {}) {
   const { camera = "pattern", args = [], ...context } = options;
-  const flags = ["--disable-quic", ...args];
+  // Emulating a graphics card costs far more than drawing without one.
+  const flags = ["--disable-quic", "--disable-gpu", ...args];
   if (camera !== "none") flags.push("--use-fake-device-for-media-stream");
   if (typeof camera !== "string") {
     const file = path.join(profile, "camera.mjpeg");

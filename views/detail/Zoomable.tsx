@@ -56,6 +56,7 @@ export function Zoomable({
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .runOnJS(true)
+    // eslint-disable-next-line react-hooks/refs -- this runs on a tap, not while rendering
     .onStart(({ x, y }) => {
       const focus = frame && { x: x - frame.width / 2, y: y - frame.height / 2 };
       if (focus) rescale(focus, (scale) => nextScale(scale, deepest), true);

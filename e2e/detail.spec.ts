@@ -1,0 +1,144 @@
+import type { Page } from "@playwright/test";
+import sharp from "sharp";
+import { drawSlide } from "../test/pictures";
+import { importFiles } from "./support/capture";
+import { capturedAt, goBack, openImage, recordedHash, shareOriginal } from "./support/detail";
+import { expect, test } from "./support/fixtures";
+import {
+  answer,
+  button,
+  expectAccessible,
+  field,
+  openTab,
+  startWithoutAccount,
+  text,
+  tiles,
+} from "./support/screen";
+
+async function slide(seed: number) {
+  const buffer = await drawSlide({ seed })
+    .withExif({
+      IFD2: { DateTimeOriginal: `2026:03:0${seed} 21:38:53`, OffsetTimeOriginal: "-08:00" },
+    })
+    .jpeg()
+    .toBuffer();
+  return { name: `${seed}.jpg`, mimeType: "image/jpeg", buffer };
+}
+
+async function openWith(page: Page, files: Awaited<ReturnType<typeof slide>>[]) {
+  await startWithoutAccount(page);
+  await importFiles(page, files);
+  await openImage(page);
+}
+
+test("an image shows its evidence, and edits leave that alone", async ({ openDevice }) => {
+  const { page } = await openDevice();
+  const file = await slide(1);
+  await openWith(page, [file]);
+  await expectAccessible(page);
+
+  await button(page, "Edit").click();
+  await field(page, "Title").fill("x".repeat(81));
+  await button(page, "Save").click();
+  await expect(text(page, /80 characters/)).toBeVisible();
+  await expectAccessible(page);
+  await field(page, "Title").fill("Root tip");
+  await field(page, "Stain").fill("Iodine");
+  await field(page, "Magnification").fill("1,000x");
+  await field(page, "Tags").fill("#Onion");
+  await button(page, "Save").click();
+  await expect(button(page, "Save")).toBeHidden();
+  for (const shown of ["Root tip", "Iodine", "1000x", "onion", "1200 × 900", "JPEG"]) {
+    await expect(text(page, shown)).toBeVisible();
+  }
+
+  await button(page, "Root tip").click();
+  await field(page, "Title").fill("Root cap");
+  await field(page, "Title").press("Enter");
+  await button(page, "Add to collection").click();
+  await field(page, "Find or create a collection").fill("Mitosis");
+  await button(page, "New collection “Mitosis”").click();
+  await expect(page.getByRole("checkbox", { name: "Mitosis" })).toBeChecked();
+  await button(page, "Done").last().click();
+  await expect(text(page, "Mitosis")).toBeVisible();
+
+  await expect(capturedAt(page)).toHaveText("1 Mar 2026, 21:38:53 -08:00");
+  const shared = await shareOriginal(page);
+  expect(shared.name).toMatch(/Root cap\.jpg$/);
+  expect(shared.bytes.equals(file.buffer)).toBe(true);
+  expect(await recordedHash(page)).toBe(shared.sha256);
+  await button(page, "Check original").click();
+  await expect(text(page, /^Intact/)).toBeVisible();
+});
+
+test("notes survive leaving the screen, even when too long to save", async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await openWith(page, [await slide(1), await slide(2)]);
+  await field(page, "Notes").fill("Two nuclei");
+  await button(page, "Next image").click();
+  await expect(capturedAt(page)).toContainText("1 Mar");
+  await expect(button(page, "Next image")).toBeHidden();
+
+  const long = "x".repeat(5001);
+  await field(page, "Notes").fill(long);
+  await expect(text(page, /^Not saved.*5,?000/)).toBeVisible();
+  await page.reload();
+  await expect(field(page, "Notes")).toHaveValue(long);
+  await button(page, "Discard changes").click();
+  await expect(field(page, "Notes")).toHaveValue("");
+
+  await goBack(page);
+  await field(page, "Search").fill("nuclei");
+  await expect(tiles(page)).toHaveCount(1);
+  await tiles(page).click();
+  await expect(field(page, "Notes")).toHaveValue("Two nuclei");
+  await expect(button(page, "Next image")).toBeHidden();
+});
+
+test("wheel, double tap and pinch zoom in, down to single pixels", async ({ openDevice }) => {
+  const { page } = await openDevice({ hasTouch: true });
+  const [width, height] = [4000, 3000];
+  const stripes = Buffer.alloc(width * height, Buffer.from([0, 0, 255, 255]));
+  const buffer = await sharp(stripes, { raw: { width, height, channels: 1 } })
+    .png()
+    .toBuffer();
+  await openWith(page, [{ name: "stripes.png", mimeType: "image/png", buffer }]);
+  const picture = page.getByRole("img", { name: "The photo" }).last();
+  const shownWidth = async () => Math.round((await picture.boundingBox())!.width);
+  await expect(page.getByLabel("Loading the full image")).toBeHidden();
+  const fitted = await shownWidth();
+
+  await page.mouse.move(195, 200);
+  await page.mouse.wheel(0, -5000);
+  await expect.poll(shownWidth).toBe(width);
+  // A reduced copy would have averaged the stripes to an even grey.
+  const patch = await page.screenshot({ clip: { x: 150, y: 150, width: 80, height: 80 } });
+  expect((await sharp(patch).stats()).channels[0].stdev).toBeGreaterThan(80);
+
+  await page.mouse.wheel(0, 5000);
+  await expect.poll(shownWidth).toBe(fitted);
+  await page.mouse.dblclick(195, 200, { delay: 30 });
+  await expect.poll(async () => Math.round((await shownWidth()) / fitted)).toBe(3);
+
+  const touch = await page.context().newCDPSession(page);
+  const fingers = (gap: number) => [-gap, gap].map((dx, id) => ({ id, x: 195 + dx, y: 200 }));
+  await touch.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: fingers(30) });
+  for (let gap = 35; gap <= 120; gap += 5) {
+    await touch.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: fingers(gap) });
+  }
+  await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await expect.poll(shownWidth).toBeGreaterThan(5 * fitted);
+});
+
+test("deleting asks first and can be undone", async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await openWith(page, [await slide(1)]);
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await expect(text(page, "No images yet")).toBeVisible();
+  await button(page, "Undo").click();
+  await openTab(page, "Archive");
+  await tiles(page).click();
+  await button(page, "Check original").click();
+  await expect(text(page, /^Intact/)).toBeVisible();
+});
