@@ -45,30 +45,37 @@ function tagsHolding(word: string): Sql {
     WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${word})`;
 }
 
+function linkedTo(labels: Sql): Sql {
+  return sql`SELECT image_seq AS seq FROM image_labels INDEXED BY image_labels_by_label
+    WHERE label_id IN (${labels}) AND linked = 1`;
+}
+
+function labelsOf({ collectionId, tagIds = [] }: ArchiveQuery): Sql[] {
+  return (collectionId ? [collectionId, ...tagIds] : tagIds).map((id) => sql`${id}`);
+}
+
 /** Selects as `value` the places in scope that match the words and filters. Dates are a scope. */
 export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
-  const { text, categoryId, labId, magnification, collectionId, tagIds = [] } = query;
-  const labelled = (labels: Sql): Sql => sql`seq IN (
-    SELECT image_seq FROM image_labels INDEXED BY image_labels_by_label
-    WHERE label_id IN (${labels}) AND linked = 1 AND ${scope(raw("image_seq"))})`;
-
+  const { text, categoryId, labId, magnification } = query;
+  const has = (labels: Sql): Sql => sql`seq IN (${linkedTo(labels)} AND ${scope(raw("image_seq"))})`;
+  const links = labelsOf(query).map(has);
   const columns = Object.entries({ category_id: categoryId, lab_id: labId, magnification }).flatMap(
     ([name, value]) => (value === undefined ? [] : [sql`${raw(name)} IS ${value}`]),
   );
-  const links = (collectionId ? [collectionId, ...tagIds] : tagIds).map((id) =>
-    labelled(sql`${id}`),
-  );
-  const words = searchWords(text).map(
-    (word) => sql`(${inText(word)} OR ${labelled(tagsHolding(word))})`,
-  );
-
   // Links are in scope already, and without a wider condition SQLite looks up only those.
-  const tests = [...(links.length > 0 ? links : [scope(raw("seq"))]), ...columns, ...words];
-  const where = joined(tests, " AND ");
-  if (words.length > 0 && columns.length === 0) {
-    return sql`SELECT seq AS value FROM image_signatures WHERE ${where} AND seq NOT IN ${HIDDEN}`;
-  }
-  return sql`SELECT seq AS value FROM ${words.length > 0 ? SHOWN_WITH_SIGNATURES : SHOWN} AND ${where}`;
+  const filters = joined([...(links.length > 0 ? links : [scope(raw("seq"))]), ...columns], " AND ");
+
+  const words = searchWords(text).map((word) => {
+    const tags = tagsHolding(word);
+    return sql`(${inText(word)} OR EXISTS (${tags}) AND ${has(tags)})`;
+  });
+  if (words.length === 0) return sql`SELECT seq AS value FROM ${SHOWN} AND ${filters}`;
+  const found = joined(words, " AND ");
+  // The CASE keeps SQLite from asking of every row first whether it is hidden.
+  return columns.length > 0
+    ? sql`SELECT seq AS value FROM ${SHOWN_WITH_SIGNATURES} AND ${filters} AND ${found}`
+    : sql`SELECT seq AS value FROM image_signatures
+        WHERE ${filters} AND CASE WHEN ${found} THEN seq NOT IN ${HIDDEN} END`;
 }
 
 interface Scan {
@@ -84,11 +91,13 @@ export async function scanMatches(
   { span, descending, signal }: Scan,
   read: (matches: Sql) => Promise<boolean>,
 ): Promise<void> {
+  const [label] = labelsOf(query);
+  const candidates = label ? linkedTo(label) : sql`SELECT seq FROM ${SHOWN}`;
   let [first, last] = span;
   for (let length = FIRST_STRETCH; first <= last; length = Math.min(4 * length, LONGEST_STRETCH)) {
     if (signal?.aborted) throw new Error("The search was replaced by a later one.");
     const [edge] = await db.all<{ seq: number }>(
-      ...sql`SELECT seq FROM ${SHOWN} AND seq BETWEEN ${first} AND ${last}
+      ...sql`${candidates} AND seq BETWEEN ${first} AND ${last}
         ORDER BY seq ${raw(descending ? "DESC" : "ASC")} LIMIT 1 OFFSET ${length - 1}`,
     );
     const stretch: Span = descending ? [edge?.seq ?? first, last] : [first, edge?.seq ?? last];

@@ -66,11 +66,8 @@ CREATE INDEX images_by_category ON images (category_id) WHERE deleted_at IS NULL
 CREATE INDEX images_by_hash ON images (sha256);
 
 CREATE TRIGGER images_facts_are_final
-BEFORE UPDATE ON images
-WHEN (NEW.seq, NEW.id, NEW.captured_at, NEW.time_source, NEW.sha256, NEW.mime, NEW.bytes,
-    NEW.width, NEW.height)
-  IS NOT (OLD.seq, OLD.id, OLD.captured_at, OLD.time_source, OLD.sha256, OLD.mime, OLD.bytes,
-    OLD.width, OLD.height)
+BEFORE UPDATE OF seq, rowid, id, captured_at, time_source, sha256, mime, bytes, width, height
+ON images
 BEGIN ${REFUSE_CHANGE}; END;
 
 -- REPLACE would swap the row without firing the trigger above.
