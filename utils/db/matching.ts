@@ -57,13 +57,17 @@ function labelsOf({ collectionId, tagIds = [] }: ArchiveQuery): Sql[] {
 /** Selects as `value` the places in scope that match the words and filters. Dates are a scope. */
 export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
   const { text, categoryId, labId, magnification } = query;
-  const has = (labels: Sql): Sql => sql`seq IN (${linkedTo(labels)} AND ${scope(raw("image_seq"))})`;
+  const has = (labels: Sql): Sql =>
+    sql`seq IN (${linkedTo(labels)} AND ${scope(raw("image_seq"))})`;
   const links = labelsOf(query).map(has);
   const columns = Object.entries({ category_id: categoryId, lab_id: labId, magnification }).flatMap(
     ([name, value]) => (value === undefined ? [] : [sql`${raw(name)} IS ${value}`]),
   );
   // Links are in scope already, and without a wider condition SQLite looks up only those.
-  const filters = joined([...(links.length > 0 ? links : [scope(raw("seq"))]), ...columns], " AND ");
+  const filters = joined(
+    [...(links.length > 0 ? links : [scope(raw("seq"))]), ...columns],
+    " AND ",
+  );
 
   const words = searchWords(text).map((word) => {
     const tags = tagsHolding(word);

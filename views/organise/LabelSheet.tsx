@@ -16,6 +16,7 @@ import {
   UNCATEGORISED,
 } from "../../utils/archive/labels";
 import { confirm } from "../../utils/device/confirm";
+import { confirmDiscard } from "../../utils/device/discard";
 import { messageOf } from "../../utils/device/errorLog";
 import type { LabelSummary } from "../../utils/store/labels";
 import { counted } from "../../utils/wording";
@@ -64,8 +65,7 @@ export function LabelSheet({ kind, label, onClose }: Props): ReactNode {
   );
 
   async function close(): Promise<void> {
-    const question = { title: "Discard what you typed?", yes: "Discard", no: "Keep editing" };
-    if (!form.dirty || (await confirm({ ...question, destructive: true }))) onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   }
 
   const footer = (

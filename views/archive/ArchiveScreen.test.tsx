@@ -1,0 +1,91 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { addImage } from "../../test/archive";
+import { answerDialogs, launchApp, press } from "../../test/launchApp";
+import { openArchive } from "../../utils/archive/archive";
+import { createLabel } from "../../utils/archive/labels";
+import * as search from "../../utils/db/search";
+import { newId } from "../../utils/device/ids";
+
+const tiles = () => screen.queryAllByTestId("archive-tile");
+const expectTitles = (titles: string[]) =>
+  waitFor(() =>
+    expect(
+      tiles()
+        .map(({ props }) => props.accessibilityLabel.split(",")[0])
+        .sort(),
+    ).toEqual(titles),
+  );
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+beforeEach(async () => {
+  const archive = await openArchive(newId());
+  const categoryId = await createLabel(archive, "category", { name: "Botany" });
+  await addImage(
+    archive,
+    { title: "Elodea", capturedAt: "2024-01-12T21:38:00-08:00" },
+    { categoryId },
+  );
+  await addImage(archive, { title: "Onion" }, { categoryId, addTags: ["stained"] });
+  await addImage(archive, { title: "Yeast", magnification: 400 });
+  await archive.db.close();
+  await launchApp(archive.id);
+  await expectTitles(["Elodea", "Onion", "Yeast"]);
+});
+afterEach(() => jest.restoreAllMocks());
+
+test("a slow search never replaces the results of a later one", async () => {
+  const { readTiles } = search;
+  let finish = () => {};
+  const slow = jest.spyOn(search, "readTiles").mockImplementationOnce(async (...args) => {
+    const found = await readTiles(...args);
+    await new Promise<void>((resolve) => (finish = resolve));
+    return found;
+  });
+  type("Search", "onion");
+  await waitFor(() => expect(slow).toHaveBeenCalled());
+  type("Search", "yeast");
+  await expectTitles(["Yeast"]);
+  await act(async () => {
+    finish();
+    await slow.mock.results[0].value;
+  });
+  await expectTitles(["Yeast"]);
+});
+
+test("the system's date picker filters by the day where a photo was taken", async () => {
+  await press("Filter by date");
+  await press("To: Any day");
+  const day = new Date(2024, 0, 12, 23, 30);
+  if (Platform.OS === "ios") fireEvent(screen.getByLabelText("To"), "valueChange", {}, day);
+  else act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, day));
+  await press("Show images");
+  await expectTitles(["Elodea"]);
+  expect(screen.getByText("Until 12 Jan 2024")).toBeVisible();
+});
+
+test("a long press starts a selection, which can be deleted and brought back", async () => {
+  answerDialogs("Delete");
+  fireEvent(screen.getByLabelText(/^Onion/), "longPress");
+  fireEvent.press(screen.getByLabelText(/^Yeast/));
+  expect(screen.getByText("2 selected")).toBeVisible();
+  await press("Delete");
+  await expectTitles(["Elodea"]);
+  await press("Undo");
+  await expectTitles(["Elodea", "Onion", "Yeast"]);
+});
+
+test("a filter lets go of a category that is deleted", async () => {
+  answerDialogs("Delete");
+  await press("Organise");
+  await press("Botany, 2 images");
+  await expectTitles(["Elodea", "Onion"]);
+  await press("Organise");
+  await press("Edit Botany");
+  await press("Delete category");
+  await waitFor(() => expect(screen.queryByText("Edit category")).toBeNull());
+  await press("Back");
+  await expectTitles(["Elodea", "Onion", "Yeast"]);
+});
