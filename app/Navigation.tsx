@@ -13,6 +13,7 @@ import { LabSettingsScreen } from "../views/labs/LabSettingsScreen";
 import { OrganiseScreen } from "../views/organise/OrganiseScreen";
 import { DeleteAccountScreen } from "../views/settings/DeleteAccountScreen";
 import { ErrorLogScreen } from "../views/settings/ErrorLogScreen";
+import { coveredStyle } from "./coveredStyle";
 import { linking } from "./linking";
 import { HEADER, useNavigationTheme } from "./navigationTheme";
 import { Tabs } from "./Tabs";
@@ -29,9 +30,9 @@ export function Navigation(): ReactNode {
       documentTitle={{ formatter: () => "Microscope Photo Organizer" }}
     >
       <Stack.Navigator
-        screenOptions={({ navigation }) => ({
+        screenOptions={({ navigation, route }) => ({
           ...HEADER,
-          cardStyle: { flex: 1 },
+          cardStyle: [{ flex: 1 }, coveredStyle(route.key, navigation.getState())],
           headerLeft: () => (
             <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
           ),

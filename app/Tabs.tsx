@@ -14,6 +14,7 @@ import { ArchiveScreen } from "../views/archive/ArchiveScreen";
 import { CaptureScreen } from "../views/capture/CaptureScreen";
 import { LabsScreen } from "../views/labs/LabsScreen";
 import { SettingsScreen } from "../views/settings/SettingsScreen";
+import { coveredStyle } from "./coveredStyle";
 import { HEADER } from "./navigationTheme";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -49,7 +50,10 @@ export function Tabs(): ReactNode {
     <Tab.Navigator
       initialRouteName="Archive"
       backBehavior="initialRoute"
-      screenOptions={({ route }) => options(route.name)}
+      screenOptions={({ route, navigation }) => ({
+        ...options(route.name),
+        sceneStyle: coveredStyle(route.key, navigation.getState()),
+      })}
     >
       <Tab.Screen name="Capture" component={CaptureScreen} options={{ headerShown: false }} />
       <Tab.Screen name="Archive" component={ArchiveScreen} />

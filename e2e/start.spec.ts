@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { expectAccessible, startWithoutAccount, text } from "./support/screen";
+import { button, expectAccessible, openTab, startWithoutAccount, text } from "./support/screen";
 
 test("a second tab says so, and takes over when the first closes", async ({ openDevice }) => {
   const { page } = await openDevice();
@@ -22,4 +22,18 @@ test("the app opens when its server is gone", async ({ openDevice, server }) => 
 
   const page = await device.restart();
   await expect(page.getByRole("tab", { name: "Archive" })).toBeVisible();
+});
+
+test("screens that are behind another are out of the keyboard's reach", async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await startWithoutAccount(page);
+  await openTab(page, "Settings");
+  await expect(page.getByText("No images yet")).toBeHidden();
+  await button(page, "Export").click();
+  await expect(page.getByLabel("Capture").last()).toBeHidden();
+  await expectAccessible(page);
+
+  await page.goBack();
+  await openTab(page, "Archive");
+  await expect(text(page, "No images yet")).toBeVisible();
 });

@@ -1,0 +1,13 @@
+import type { NavigationState } from "@react-navigation/native";
+import { Platform, type ViewStyle } from "react-native";
+
+/** Out of the keyboard's reach, yet still laid out, so that it keeps its scroll position. */
+const COVERED = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
+
+/** Phones hide the screens behind the present one by themselves. Browsers need telling. */
+export function coveredStyle(
+  key: string,
+  { routes, index }: NavigationState,
+): ViewStyle | undefined {
+  return routes[index].key === key ? undefined : COVERED;
+}
