@@ -27,6 +27,7 @@ class PhoneRequest {
   ontimeout: Listener | null = null;
   onabort: Listener | null = null;
   upload = {
+    removeEventListener: () => (this.onSent = undefined),
     addEventListener: (type: string, listener: Listener) => {
       if (type === "progress") this.onSent = listener;
     },

@@ -1,4 +1,4 @@
-// What this device knows of the server's copy of each image and label.
+// What this device knows of the server's copy of each image.
 import type { Reader, Transaction } from "./database";
 import type { Entity } from "./pendingOps";
 import { listOf, raw, readValues, sql } from "./sql";
@@ -19,25 +19,10 @@ export async function readImageCopy(db: Reader, id: string): Promise<ImageCopy> 
   return { confirmed: !!row?.confirmed, inLab: !!row?.inLab, hasThumb: !!row?.hasThumb };
 }
 
-/** For each label that the server may hold, whether its copy is behind. */
-export async function readLabelCopies(db: Reader, ids: string[]): Promise<Map<string, boolean>> {
-  const rows = await db.all<{ id: string; behind: number }>(
-    ...sql`SELECT id, behind FROM server_labels WHERE id IN ${listOf(ids)}`,
-  );
-  return new Map(rows.map(({ id, behind }) => [id, !!behind]));
-}
-
 export async function markImageSent(tx: Transaction, id: string, toLab: boolean): Promise<void> {
   await tx.run(
     ...sql`INSERT INTO server_images (id, in_lab) VALUES (${id}, ${Number(toLab)})
       ON CONFLICT DO UPDATE SET in_lab = 1 WHERE excluded.in_lab > in_lab`,
-  );
-}
-
-export async function markLabels(tx: Transaction, ids: string[], behind: boolean): Promise<void> {
-  await tx.run(
-    ...sql`REPLACE INTO server_labels (id, behind)
-      SELECT value, ${Number(behind)} FROM ${listOf(ids)}`,
   );
 }
 

@@ -4,7 +4,8 @@ import { editFrom } from "../../contract/merge";
 import type { Reader } from "../db/database";
 import type { StoredImage } from "../db/imageTypes";
 import { readLabels } from "../db/labels";
-import { readImageCopy, readLabelCopies } from "../db/serverCopies";
+import { readImageCopy } from "../db/serverCopies";
+import { readLabelCopies } from "../db/serverLabels";
 import { readBackup } from "../db/syncSettings";
 
 export interface Outgoing {

@@ -38,9 +38,8 @@ export async function queueImages(
 }
 
 export async function queueLabel(tx: Transaction, kind: ChangeKind, id: string): Promise<void> {
-  if (kind === "delete") return addDeleteOps(tx, "label", [id]);
   await markBehind(tx, "label", [id]);
-  await addLabelOps(tx, among([id]));
+  await (kind === "delete" ? addDeleteOps(tx, "label", [id]) : addLabelOps(tx, among([id])));
 }
 
 /** Queues whatever is due and that the server lacks. */

@@ -20,10 +20,10 @@ import {
   confirmImages,
   deletedAmong,
   markDeleted,
-  markLabels,
   readImageCopy,
   type ConfirmedImage,
 } from "../db/serverCopies";
+import { confirmLabels } from "../db/serverLabels";
 import { labelsNamedBy, outgoing } from "./outgoing";
 import { addsTo, reconcile, sameState } from "./reconcile";
 
@@ -52,7 +52,8 @@ function withoutCategory(record: ImageRecord, unknown: Set<string>): ImageRecord
 }
 
 function merge(local: StoredImage, remote: ImageRecord, sent?: ImageEdit): StoredImage {
-  const merged = reconcile(local, remote, sent);
+  // A deletion that can still be undone must not shut out edits, as a final one does.
+  const merged = reconcile({ ...local, deletedAt: null }, remote, sent);
   const { notesEditorName } = merged.stamps.notes === remote.stamps.notes ? remote : local;
   return { ...merged, notesEditorName, updatedAt: remote.updatedAt };
 }
@@ -107,7 +108,10 @@ export async function receivePage(tx: Transaction, records: ImageRecord[]): Prom
 
   const wanted = alive.filter(({ id }) => !deletedHere.has(id));
   const unknown = await unknownLabels(tx, wanted);
-  await markLabels(tx, [...unknown], false);
+  await confirmLabels(
+    tx,
+    [...unknown].map((id) => ({ id, name: null })),
+  );
   const remotes = wanted.map((record) => withoutCategory(record, unknown));
   const ids = idsOf(remotes);
 

@@ -5,7 +5,7 @@ import type { Transaction } from "../db/database";
 import { reclaimNames, yieldName } from "../db/labelNames";
 import { findLabel, readLabels, storeLabel } from "../db/labels";
 import { addDeleteOps, addLabelOps, among, removeOps } from "../db/pendingOps";
-import { markLabels, readLabelCopies } from "../db/serverCopies";
+import { confirmLabels, markLabelUnsettled, readLabelCopies } from "../db/serverLabels";
 
 const FIELDS = ["name", "description"] as const;
 
@@ -15,7 +15,7 @@ function sameFields(one: LabelRecord, other: LabelRecord): boolean {
   return FIELDS.every((key) => one[key] === other[key] && one.stamps[key] === other.stamps[key]);
 }
 
-async function storeLive(tx: Transaction, label: LabelRecord): Promise<void> {
+export async function storeLive(tx: Transaction, label: LabelRecord): Promise<void> {
   const holder = await findLabel(tx, label.kind, label.name);
   const namesake = holder?.id === label.id ? null : holder;
   if (namesake) await yieldName(tx, namesake.id);
@@ -41,7 +41,7 @@ export async function receiveLabelAnswer(
   }
   const restamped = { ...local, stamps };
   if (!sameFields(local, restamped)) await storeLive(tx, restamped);
-  if (sameFields(local, sent)) await markLabels(tx, [sent.id], false);
+  await confirmLabels(tx, [{ id: sent.id, name: sent.name, behind: !sameFields(local, sent) }]);
 }
 
 /** Resolves to whether one of them comes late: an image that named it was stored without it. */
@@ -49,11 +49,11 @@ export async function receiveLabels(tx: Transaction, records: LabelRecord[]): Pr
   const ids = records.map(({ id }) => id);
   const locals = new Map((await readLabels(tx, ids)).map((label) => [label.id, label]));
   const heardOf = await readLabelCopies(tx, ids);
-  await markLabels(tx, ids, false);
 
   for (const remote of records.filter(isLive)) {
     const local = locals.get(remote.id);
     if (local?.deletedAt && !local.mergedInto) {
+      await markLabelUnsettled(tx, remote.id, remote.name);
       await addDeleteOps(tx, "label", [remote.id]);
       continue;
     }
@@ -62,9 +62,12 @@ export async function receiveLabels(tx: Transaction, records: LabelRecord[]): Pr
       ? mergeLabel({ ...local, deletedAt: null, mergedInto: null }, remote)
       : remote;
     if (!local || !isLive(local) || !sameFields(local, merged)) await storeLive(tx, merged);
-    if (sameFields(merged, remote)) continue;
-    await markLabels(tx, [remote.id], true);
-    await addLabelOps(tx, among([remote.id]));
+    if (sameFields(merged, remote)) {
+      await confirmLabels(tx, [remote]);
+    } else {
+      await markLabelUnsettled(tx, remote.id, remote.name);
+      await addLabelOps(tx, among([remote.id]));
+    }
   }
 
   const gone = records.filter((label) => !isLive(label));
@@ -72,6 +75,10 @@ export async function receiveLabels(tx: Transaction, records: LabelRecord[]): Pr
   await removeOps(
     tx,
     gone.map(({ id }) => id),
+  );
+  await confirmLabels(
+    tx,
+    gone.map(({ id }) => ({ id, name: null })),
   );
   await reclaimNames(tx);
   return ids.some((id) => heardOf.has(id) && !locals.has(id));

@@ -5,37 +5,17 @@ import { hasStatus } from "../api/error";
 import type { BackupApi } from "../api/types";
 import type { Database, Transaction } from "../db/database";
 import { readImages } from "../db/images";
-import { readLabels } from "../db/labels";
 import type { PendingOp } from "../db/opTurns";
-import {
-  markImageSent,
-  markLabels,
-  markLost,
-  readImageCopy,
-  readLabelCopies,
-} from "../db/serverCopies";
+import { markImageSent, markLost, readImageCopy } from "../db/serverCopies";
 import { readBackup } from "../db/syncSettings";
 import { labelsNamedBy, outgoing } from "./outgoing";
 import { receiveAnswer } from "./receiveImages";
-import { receiveLabelAnswer } from "./receiveLabels";
+import { prepareLabel, sendLabel, sendLabelDelete, sendPreparedLabel } from "./sendLabels";
 
 interface ImageRequest {
   edit: ImageEdit;
   /** Given if the server may not have the image yet. */
   facts?: OriginalFacts;
-}
-
-/** The first of these labels that the server lacks in its present form. */
-async function prepareLabel(tx: Transaction, ids: string[]): Promise<LabelRecord | undefined> {
-  if (ids.length === 0) return undefined;
-  const behind = await readLabelCopies(tx, ids);
-  const lacking = await readLabels(
-    tx,
-    ids.filter((id) => behind.get(id) !== false),
-  );
-  const label = lacking.find(({ deletedAt }) => !deletedAt);
-  if (label) await markLabels(tx, [label.id], true);
-  return label;
 }
 
 /** Labels go first, or another device could read an image that names one it has never seen. */
@@ -56,12 +36,6 @@ async function prepareImage(
   return { edit: due.edit, facts: facts as Pick<OriginalFacts, (typeof FACT_NAMES)[number]> };
 }
 
-async function putLabel(db: Database, api: BackupApi, label: LabelRecord): Promise<void> {
-  const { id, deletedAt: _deletedAt, mergedInto: _mergedInto, ...submission } = label;
-  const answer = await api.putLabel(id, submission);
-  await db.write((tx) => receiveLabelAnswer(tx, answer, label));
-}
-
 async function putImage(
   db: Database,
   api: BackupApi,
@@ -76,7 +50,7 @@ async function sendImage(db: Database, api: BackupApi, id: string): Promise<void
   const request = await db.write((tx) => prepareImage(tx, id));
   if (!request) return;
   if (!("edit" in request)) {
-    await putLabel(db, api, request);
+    await sendPreparedLabel(db, api, request);
     return sendImage(db, api, id);
   }
   try {
@@ -95,18 +69,12 @@ async function sendImage(db: Database, api: BackupApi, id: string): Promise<void
   }
 }
 
-export async function sendRecord(db: Database, api: BackupApi, op: PendingOp): Promise<void> {
+export function sendRecord(db: Database, api: BackupApi, op: PendingOp): Promise<void> {
   const { kind, entity, entityId: id } = op;
-  if (kind === "delete") {
-    await (entity === "image" ? api.deleteImage(id) : api.deleteLabel(id)).catch(
-      (error: unknown) => {
-        if (!hasStatus(error, 404)) throw error;
-      },
-    );
-  } else if (entity === "image") {
-    await sendImage(db, api, id);
-  } else {
-    const label = await db.write((tx) => prepareLabel(tx, [id]));
-    if (label) await putLabel(db, api, label);
-  }
+  if (entity === "label") return (kind === "delete" ? sendLabelDelete : sendLabel)(db, api, id);
+  if (kind !== "delete") return sendImage(db, api, id);
+  // A 404 means that the id is someone else's, so none of this image is there.
+  return api.deleteImage(id).catch((error: unknown) => {
+    if (!hasStatus(error, 404)) throw error;
+  });
 }

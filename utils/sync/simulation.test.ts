@@ -16,6 +16,7 @@ import {
 } from "../archive/deletion";
 import { editImages } from "../archive/edit";
 import { createLabel, deleteLabel, editLabel } from "../archive/labels";
+import { hiddenIds } from "../db/deletion";
 import { findLabel, readLabels } from "../db/labels";
 import { errorLog } from "../device/errorLog";
 import { ensureOriginal } from "./originals";
@@ -101,10 +102,11 @@ async function simulate(seed: number) {
       () => label && isFree && editLabel(archive, kind, label.id, { name }),
       () => label && random() < 0.3 && deleteLabel(archive, label.id),
       async () => {
-        await deleteImages(archive, ids);
-        if (random() < 0.7) return undoDelete(archive, ids);
+        const hidden = await hiddenIds(archive.db);
+        if (hidden.length === 0) return deleteImages(archive, ids);
+        if (random() < 0.6) return undoDelete(archive, hidden);
         await finishDeleting(archive);
-        originals.delete(ids[0]);
+        originals.delete(hidden[0]);
       },
       () => setBackup(archive, random() < 0.8),
     ])();
@@ -135,6 +137,7 @@ async function simulate(seed: number) {
   while (inFlight.length > 0) await inFlight.pop()!();
   await pass();
   for (const { archive } of devices) {
+    await undoDelete(archive, await hiddenIds(archive.db));
     await setBackup(archive, true);
     await retryAll(archive);
   }

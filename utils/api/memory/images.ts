@@ -61,8 +61,9 @@ export function imageCalls(
     async putImage(id, body) {
       const user = caller();
       const sent = parseSubmission(body);
-      if (state.images.has(id)) {
-        const held = imageFor(state, caller, id, "edit").record;
+      const held = state.images.get(id)?.record;
+      if (held) {
+        if (held.ownerId !== user.id) throw refusal("notYourImage");
         requireSameFacts(held, sent);
         return applyEdit(held, sent);
       }

@@ -40,7 +40,9 @@ CREATE INDEX server_images_without_thumb ON server_images (id)
 
 CREATE TABLE server_labels (
   id TEXT PRIMARY KEY,
-  behind INTEGER NOT NULL DEFAULT 1
+  behind INTEGER NOT NULL DEFAULT 1,
+  -- The key of each name that it may have there.
+  name_keys TEXT NOT NULL DEFAULT '[]'
 ) WITHOUT ROWID;
 
 CREATE INDEX images_without_thumb ON images (seq) WHERE thumb_state IN ('remote', 'undecodable');

@@ -1,0 +1,214 @@
+import { randomBytes } from "node:crypto";
+import fs from "node:fs";
+import { moveDeviceFolder } from "../../test/deviceFolder";
+import { hashOf, storedPath } from "../../test/intake";
+import {
+  addImage,
+  addThumbnail,
+  holdAnswer,
+  never,
+  oneDevice,
+  onFakeClock,
+  pass,
+  setConnected,
+  watch,
+} from "../../test/syncing";
+import { ApiError } from "../api/error";
+import { failing, workingNetwork, type MemoryServer, type Network } from "../api/memoryServer";
+import { openArchive } from "../archive/archive";
+import { editImages } from "../archive/edit";
+import { readTroubles } from "../db/queueSummary";
+import { readBackup } from "../db/syncSettings";
+import { retryAll } from "./queue";
+import { PIECE_BYTES } from "./sendFiles";
+
+const MINUTE = 60_000;
+const DAY = 1440 * MINUTE;
+
+onFakeClock();
+
+const only =
+  (name: string, network: Network): Network =>
+  (call, deliver) =>
+    call.name === name ? network(call, deliver) : deliver();
+
+const hashOnServer = (server: MemoryServer, id: string) =>
+  hashOf(server.state.images.get(id)!.original);
+
+test("shots wait offline without using a try, and leave at once on reconnecting", async () => {
+  const { server, device, archive, remote } = await oneDevice();
+  setConnected(false);
+  const calls = watch(server);
+  const ids = [await addImage(archive), await addImage(archive, { title: "Onion" })];
+  await pass(DAY);
+  expect(calls).toEqual([]);
+  expect(await device.queue()).toEqual({ waiting: 2, failed: 0 });
+  expect((await readBackup(archive.db)).lastBackupAt).toBeNull();
+
+  setConnected(true);
+  await pass();
+  expect(await device.queue()).toEqual({ waiting: 0, failed: 0 });
+  for (const id of ids) {
+    const { title, capturedAt, sha256, syncState, remoteKey } = await device.image(id);
+    expect(syncState).toBe("synced");
+    expect(remote(id)).toMatchObject({ title, capturedAt, remoteKey });
+    expect(hashOnServer(server, id)).toBe(sha256);
+  }
+  expect((await readBackup(archive.db)).lastBackupAt).toBe(new Date().toISOString());
+});
+
+test("tries follow 5 s, 30 s, 2 min and 10 min, and after eight wait for the retry button", async () => {
+  const { server, device, archive } = await oneDevice();
+  server.network = only("putImage", failing(500, "The disk is full"));
+  const calls = watch(server);
+  const id = await addImage(archive);
+  await pass(DAY / 12);
+
+  const times = calls.filter(({ name }) => name === "putImage").map(({ at }) => at / 1000);
+  expect(times.slice(1).map((time, index) => time - times[index])).toEqual([
+    5, 30, 120, 600, 600, 600, 600,
+  ]);
+  expect((await device.image(id)).syncState).toBe("failed");
+  expect(await readTroubles(archive.db)).toMatchObject([
+    { id, failed: true, reason: "The disk is full" },
+  ]);
+
+  server.network = workingNetwork;
+  await retryAll(archive);
+  await pass();
+  expect((await device.image(id)).syncState).toBe("synced");
+});
+
+test.each([400, 403, 413])("a %i fails at once", async (status) => {
+  const { server, device, archive } = await oneDevice();
+  server.network = only("upload", failing(status, "Refused"));
+  await addImage(archive);
+  await pass();
+  expect(await device.queue()).toEqual({ waiting: 1, failed: 1 });
+});
+
+test.each([null, 502])(
+  "a server that is away (%s) uses no tries, and is asked seldom",
+  async (status) => {
+    const { server, device, archive } = await oneDevice();
+    server.network = failing(status);
+    const calls = watch(server);
+    for (let count = 0; count < 20; count++) await addImage(archive);
+    await pass(DAY / 12);
+    expect(device.status.unreachable).toBe(true);
+    expect(calls.length).toBeLessThan(25);
+    expect(await readTroubles(archive.db)).toEqual([]);
+
+    server.network = workingNetwork;
+    await pass(10 * MINUTE);
+    expect(device.status.unreachable).toBe(false);
+    expect(await device.queue()).toEqual({ waiting: 0, failed: 0 });
+  },
+);
+
+test("a 401 stops syncing and uses no try", async () => {
+  const { server, api, device, archive } = await oneDevice();
+  await api.logout();
+  const calls = watch(server);
+  await addImage(archive);
+  await pass(DAY);
+  expect(calls).toHaveLength(1);
+  expect(await readTroubles(archive.db)).toEqual([]);
+  expect(await device.queue()).toEqual({ waiting: 1, failed: 0 });
+});
+
+test("an image with no file and one with no answer hold up no other", async () => {
+  const { server, device, archive } = await oneDevice();
+  setConnected(false);
+  const [lost, ignored, sound] = [
+    await addImage(archive),
+    await addImage(archive),
+    await addImage(archive),
+  ];
+  fs.rmSync(storedPath((await device.image(lost)).originalPath!));
+  server.network = ({ args }, deliver) =>
+    args[0] === ignored
+      ? new Promise((_, reject) => setTimeout(reject, 30_000, new ApiError(null)))
+      : deliver();
+  setConnected(true);
+  await pass();
+  expect((await device.image(sound)).syncState).toBe("synced");
+
+  await pass(30_000);
+  expect(await readTroubles(archive.db)).toMatchObject([
+    { id: lost, failed: true, reason: "The original is missing from this device." },
+    { id: ignored, failed: false },
+  ]);
+  server.network = workingNetwork;
+  await pass(5000);
+  expect((await device.image(ignored)).syncState).toBe("synced");
+});
+
+test("an upload that drops halfway goes on from there after a restart", async () => {
+  const { server, device, archive } = await oneDevice();
+  const bytes = randomBytes(3.5 * PIECE_BYTES);
+  const offsetOf = (args: unknown[]) => (args[2] as { offset: number }).offset / PIECE_BYTES;
+  server.network = only("upload", ({ args }, deliver) =>
+    offsetOf(args) < 2 ? deliver() : never(),
+  );
+  const id = await addImage(archive, { bytes });
+  await pass();
+  expect(device.status.uploads).toEqual({ [id]: 2 / 3.5 });
+  expect((await device.image(id)).syncState).toBe("uploading");
+
+  await device.stop();
+  expect(await device.queue()).toEqual({ waiting: 1, failed: 0 });
+  server.network = workingNetwork;
+  const calls = watch(server);
+  device.start();
+  await pass();
+  expect(calls.filter(({ name }) => name === "upload").map(({ args }) => offsetOf(args))).toEqual([
+    2, 3,
+  ]);
+  expect([...server.state.images.keys()]).toEqual([id]);
+  expect(hashOnServer(server, id)).toBe(hashOf(bytes));
+  expect(device.status.uploads).toEqual({});
+});
+
+test("queued uploads outlive a move of the app's folder", async () => {
+  const { server, device, archive } = await oneDevice();
+  setConnected(false);
+  const ids = [await addImage(archive), await addImage(archive)];
+  for (const id of ids) await addThumbnail(archive, id);
+  await device.stop();
+  await archive.db.close();
+  moveDeviceFolder();
+
+  device.archive = await openArchive(archive.id);
+  device.start();
+  setConnected(true);
+  await pass();
+  for (const id of ids) {
+    expect(hashOnServer(server, id)).toBe((await device.image(id)).sha256);
+    expect(server.state.images.get(id)!.record.hasThumb).toBe(true);
+  }
+});
+
+test("an edit made while its image is on the way is sent after it", async () => {
+  const { server, device, archive, remote } = await oneDevice();
+  const letThrough = holdAnswer(server, "putImage");
+  const id = await addImage(archive, { title: "First" });
+  await pass();
+  await editImages(archive, [id], { title: "Second", addTags: ["onion"] });
+  await letThrough();
+  expect(remote(id)).toMatchObject({ title: "Second", links: [{ linked: true }] });
+  expect(await device.image(id)).toMatchObject({ title: "Second", syncState: "synced" });
+});
+
+test("a thumbnail follows whenever it is made, and a refused one fails nothing", async () => {
+  const { device, archive, remote } = await oneDevice();
+  const [late, huge] = [await addImage(archive), await addImage(archive)];
+  await pass();
+  expect((await device.image(late)).syncState).toBe("synced");
+
+  await addThumbnail(archive, late);
+  await addThumbnail(archive, huge, Buffer.alloc(1_000_001));
+  await pass();
+  expect([remote(late)!.hasThumb, remote(huge)!.hasThumb]).toEqual([true, false]);
+  expect(await device.queue()).toEqual({ waiting: 0, failed: 0 });
+});

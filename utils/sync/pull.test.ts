@@ -1,0 +1,237 @@
+import fs from "node:fs";
+import { allImages, hashOf, importPicked, storedPath } from "../../test/intake";
+import { drawSlide } from "../../test/pictures";
+import {
+  addImage,
+  addThumbnail,
+  Device,
+  holdAnswer,
+  oneDevice,
+  onFakeClock,
+  pass,
+  setConnected,
+  storedBytes,
+} from "../../test/syncing";
+import { failing, workingNetwork } from "../api/memoryServer";
+import { deleteImages, discardImages, removeDiscardedFiles, undoDelete } from "../archive/deletion";
+import { editImages } from "../archive/edit";
+import { createLabel, deleteLabel, editLabel } from "../archive/labels";
+import { readImage } from "../db/images";
+import { readLabels } from "../db/labels";
+import { ensureOriginal } from "./originals";
+import { pullChanges } from "./pull";
+import { PULL_EVERY_MS } from "./work";
+
+onFakeClock();
+
+async function twoDevices() {
+  const setting = await oneDevice({ pageSize: 2 });
+  const id = await addImage(setting.archive);
+  await pass();
+  const other = await Device.open(setting.api);
+  await pass();
+  return { ...setting, id, other };
+}
+
+const liveLabels = async ({ archive }: Device) =>
+  (await readLabels(archive.db)).filter(({ deletedAt }) => !deletedAt);
+
+test("an empty device restores records, labels and thumbnails, and originals when asked", async () => {
+  const { api, device, archive } = await oneDevice({ pageSize: 2 });
+  const categoryId = await createLabel(archive, "category", { name: "Botany" });
+  const collection = await createLabel(archive, "collection", {
+    name: "Roots",
+    description: "Tips",
+  });
+  for (let count = 0; count < 5; count++) {
+    const id = await addImage(archive, { title: `Slide ${count}`, categoryId, magnification: 400 });
+    await editImages(archive, [id], { addTags: ["onion"], addCollections: [collection] });
+    await addThumbnail(archive, id);
+    await pass(1);
+  }
+
+  const fresh = await Device.open(api, { backup: false });
+  await pass();
+  expect(await liveLabels(fresh)).toEqual(expect.arrayContaining(await liveLabels(device)));
+  for (const { originalPath, thumbPath, updatedAt: _written, ...image } of await allImages(
+    archive,
+  )) {
+    const restored = await fresh.image(image.id);
+    expect(restored).toMatchObject({ ...image, originalPath: null });
+    expect(storedBytes(restored.thumbPath)).toEqual(storedBytes(thumbPath));
+    expect(storedBytes(await ensureOriginal(fresh.workspace, image.id))).toEqual(
+      storedBytes(originalPath),
+    );
+  }
+});
+
+test("an original that arrives damaged is not kept, and one that went missing is fetched", async () => {
+  const { server, id, device, other } = await twoDevices();
+  const held = server.state.images.get(id)!;
+  server.state.images.set(id, { ...held, original: held.original.slice(1) });
+  await expect(ensureOriginal(other.workspace, id)).rejects.toThrow("damaged on its way");
+  expect((await other.image(id)).originalPath).toBeNull();
+
+  server.state.images.set(id, held);
+  const { originalPath, sha256 } = await device.image(id);
+  fs.rmSync(storedPath(originalPath!));
+  expect(hashOf(storedBytes(await ensureOriginal(device.workspace, id)))).toBe(sha256);
+});
+
+test("edits to different fields both stay, and arrive by themselves", async () => {
+  const { id, device, other } = await twoDevices();
+  setConnected(false);
+  await editImages(device.archive, [id], { title: "Earlier", notes: "Kept", addTags: ["onion"] });
+  await pass(1000);
+  await editImages(other.archive, [id], { title: "Later", addTags: ["Onion", "root"] });
+  setConnected(true);
+  await pass(PULL_EVERY_MS);
+  for (const each of [device, other]) {
+    const tags = [{ name: "onion" }, { name: "root" }];
+    expect(await each.image(id)).toMatchObject({ title: "Later", notes: "Kept", tags });
+    expect(await liveLabels(each)).toHaveLength(2);
+  }
+});
+
+test("a fast clock does not win over an edit that really came later", async () => {
+  const { id, device, other } = await twoDevices();
+  const now = Date.now();
+  setConnected(false);
+  jest.setSystemTime(now + 86_400_000);
+  await editImages(device.archive, [id], { title: "From tomorrow" });
+  jest.setSystemTime(now);
+  setConnected(true);
+  await pass(1000);
+  await editImages(other.archive, [id], { title: "A second later" });
+  await pass(PULL_EVERY_MS);
+  expect((await device.image(id)).title).toBe("A second later");
+});
+
+test("two categories that swap names offline stay two", async () => {
+  const { device, archive, other } = await twoDevices();
+  const a = await createLabel(archive, "category", { name: "A" });
+  const b = await createLabel(archive, "category", { name: "B" });
+  await pass(PULL_EVERY_MS);
+  setConnected(false);
+  await editLabel(archive, "category", a, { name: "C" });
+  await editLabel(archive, "category", b, { name: "A" });
+  await editLabel(archive, "category", a, { name: "B" });
+  setConnected(true);
+  await pass();
+  await other.pull();
+  for (const each of [device, other]) {
+    const names = Object.fromEntries((await liveLabels(each)).map(({ id, name }) => [id, name]));
+    expect(names).toEqual({ [a]: "B", [b]: "A" });
+    await expect(createLabel(each.archive, "category", { name: "a" })).rejects.toThrow("already");
+  }
+});
+
+test("a category that takes a deleted one's name is not deleted with it", async () => {
+  const { server, id, archive, other } = await twoDevices();
+  const old = await createLabel(archive, "category", { name: "Botany" });
+  await pass();
+  server.network = failing(500);
+  await deleteLabel(archive, old);
+  await pass();
+  server.network = workingNetwork;
+  await editImages(archive, [id], {
+    categoryId: await createLabel(archive, "category", { name: "Botany" }),
+  });
+  await pass(PULL_EVERY_MS);
+  expect((await other.image(id)).categoryName).toBe("Botany");
+});
+
+test("a delete wins over an edit, and removes the other device's files", async () => {
+  const { id, device, other } = await twoDevices();
+  const path = await ensureOriginal(other.workspace, id);
+  setConnected(false);
+  await discardImages(device.archive, [id]);
+  await pass(1000);
+  await editImages(other.archive, [id], { title: "Too late" });
+  setConnected(true);
+  await pass(PULL_EVERY_MS);
+  await removeDiscardedFiles(other.archive);
+  expect([await device.image(id), await other.image(id)]).toEqual([undefined, undefined]);
+  expect(fs.existsSync(storedPath(path))).toBe(false);
+});
+
+test("changes never bring back an image whose delete can be undone, or has overtaken them", async () => {
+  const { server, id, device, other } = await twoDevices();
+  await deleteImages(device.archive, [id]);
+  await editImages(other.archive, [id], { title: "Edited" });
+  await pass();
+  await device.pull();
+  expect(await readImage(device.archive.db, id)).toBeNull();
+  await undoDelete(device.archive, [id]);
+  expect((await device.image(id)).title).toBe("Edited");
+
+  await editImages(other.archive, [id], { title: "Again" });
+  await pass();
+  const letThrough = holdAnswer(server, "changes");
+  await device.pull();
+  await discardImages(device.archive, [id]);
+  await pass();
+  server.network = (call, deliver) =>
+    call.name === "changes" ? failing(500)(call, deliver) : deliver();
+  await letThrough();
+  expect(await device.image(id)).toBeUndefined();
+});
+
+test("a file that is imported, deleted and imported again is there once", async () => {
+  const { api, archive } = await oneDevice();
+  const files = { "no-exif.jpg": await drawSlide().jpeg().toBuffer() };
+  const first = await importPicked(archive, files);
+  await pass();
+  setConnected(false);
+  await discardImages(archive, first.imported);
+  const { imported } = await importPicked(archive, files);
+  setConnected(true);
+  await pass();
+  const fresh = await Device.open(api);
+  await pass();
+  for (const each of [archive, fresh.archive]) {
+    expect(await allImages(each)).toMatchObject([{ id: imported[0], syncState: "synced" }]);
+  }
+});
+
+test("a server restored from an older copy gets back what it lost, and removes nothing", async () => {
+  const { server, id: deleted, device, archive, remote } = await twoDevices();
+  const restore = server.snapshot();
+  const id = await addImage(archive, { title: "Newer" });
+  await editImages(archive, [id], { addTags: ["onion"] });
+  await addThumbnail(archive, id);
+  await discardImages(archive, [deleted]);
+  await pass();
+  const before = await device.image(id);
+
+  restore();
+  await device.pull();
+  expect(remote(id)).toMatchObject({ title: "Newer", links: before.links, hasThumb: true });
+  expect(hashOf(server.state.images.get(id)!.original)).toBe(before.sha256);
+  expect(remote(deleted)!.deletedAt).not.toBeNull();
+  expect(await allImages(archive)).toMatchObject([{ id, originalPath: before.originalPath }]);
+});
+
+test("a 404 for a record that the server had sends it again", async () => {
+  const { server, id, device, remote } = await twoDevices();
+  server.state.images.delete(id);
+  await editImages(device.archive, [id], { title: "Again" });
+  await pass();
+  expect(remote(id)).toMatchObject({ title: "Again", remoteKey: expect.any(String) });
+});
+
+test("a label that reaches the server after its image still finds it", async () => {
+  const { api, id, device } = await twoDevices();
+  const [categoryId, at] = ["00000000-0000-4000-8000-000000000001", new Date().toISOString()];
+  await api.patchImage(id, { categoryId, updatedAt: at });
+  await device.pull();
+  await api.putLabel(categoryId, {
+    kind: "category",
+    name: "Late",
+    description: "",
+    createdAt: at,
+    stamps: { name: at },
+  });
+  await pullChanges(device.archive, api);
+  expect((await device.image(id)).categoryName).toBe("Late");
+});
