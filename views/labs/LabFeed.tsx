@@ -11,14 +11,20 @@ import type { Lab } from "../../contract/labs";
 import { can } from "../../contract/roles";
 import { useNow } from "../../hooks/useNow";
 import { useObservable } from "../../hooks/useObservable";
+import type { Post } from "../../utils/db/labFeed";
 import { online } from "../../utils/device/network";
 import { useFeedBegunQuery, usePostsInfiniteQuery } from "../../utils/store/labs";
 import { PostRow } from "./PostRow";
 
+/** A post that reaches the server while the pages are being read is both waiting and arrived. */
+function onceEach(pages: Post[][]): Post[] {
+  return [...new Map(pages.flat().map((post) => [post.id, post])).values()];
+}
+
 export function LabFeed({ lab }: { lab: Lab }): ReactNode {
   const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetching } =
     usePostsInfiniteQuery(lab.id);
-  const posts = useMemo(() => currentData?.pages.flat(), [currentData]);
+  const posts = useMemo(() => currentData && onceEach(currentData.pages), [currentData]);
   const { bottom } = useSafeAreaInsets();
   const now = useNow();
 
