@@ -42,7 +42,7 @@ export function DateSheet({ days, onChoose, onClose }: Props): ReactNode {
       <Field label="To">
         <DayInput label="To" day={to} onChange={(day) => setDraft({ from, to: day })} />
       </Field>
-      <Text kind="caption">An image belongs to the day it was where the photo was taken.</Text>
+      <Text kind="caption">Days are those of the place where each photo was taken.</Text>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
-import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { SearchField } from "../../components/SearchField";
@@ -57,7 +56,13 @@ export function FindBar({ query, count, bare }: Props): ReactNode {
           <Text kind="quiet" aria-live="polite">
             {count === undefined ? "Counting…" : counted(count, "image")}
           </Text>
-          {filtered && <Button bare label="Clear" onPress={() => dispatch(showOnly({}))} />}
+          {filtered && (
+            <Touchable aria-label="Clear" onPress={() => dispatch(showOnly({}))}>
+              <Text kind="label" color="$blueText" paddingHorizontal="$3">
+                Clear
+              </Text>
+            </Touchable>
+          )}
           <XStack marginLeft="auto" alignItems="center">
             {filtered && count !== 0 && (
               <IconButton

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Thumbnail } from "../../components/Thumbnail";
+import { LIGHT } from "../../constants/colors";
 import { usePalette } from "../../hooks/usePalette";
 import { formatCapturedAt } from "../../utils/archive/capturedAt";
 import type { Tile } from "../../utils/db/search";
@@ -33,19 +34,11 @@ export const GridTile = memo(function GridTile(props: Props): ReactNode {
       onLongPress={() => onLongPress(id)}
       style={({ pressed }) => ({ flex: 1, opacity: pressed ? 0.6 : 1 })}
     >
-      <View style={[styles.picture, { height: size, backgroundColor: palette.greyFill }]}>
+      <View style={[styles.picture, { height: size }]}>
         <Thumbnail thumbPath={thumbPath} thumbState={thumbState} mime={mime} size={size} />
         {selected && <View style={[styles.ring, { borderColor: palette.accent }]} />}
         {selected !== undefined && (
-          <View
-            style={[
-              styles.mark,
-              {
-                borderColor: palette.bar,
-                backgroundColor: selected ? palette.badge : palette.scrim,
-              },
-            ]}
-          >
+          <View style={[styles.mark, { backgroundColor: selected ? palette.badge : LIGHT.scrim }]}>
             {selected && <Icon name="checkmark" size={14} color="onBadge" />}
           </View>
         )}
@@ -73,5 +66,7 @@ const styles = StyleSheet.create({
     height: 22,
     borderRadius: 11,
     borderWidth: 1.5,
+    // It lies on the picture, whatever the theme.
+    borderColor: LIGHT.bar,
   },
 });

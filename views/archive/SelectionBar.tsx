@@ -122,7 +122,7 @@ function BarAction({ icon, label, name = label, tone = "blue", ...touch }: Actio
       <YStack
         paddingVertical={6}
         alignItems="center"
-        borderRadius="$card"
+        borderRadius="$panel"
         backgroundColor={`$${tone}Fill`}
       >
         <Icon name={icon} color={`${tone}Text`} />

@@ -144,7 +144,7 @@ const FILL = { flex: 1 };
 
 function Card({ children }: { children: ReactNode }): ReactNode {
   return (
-    <XStack paddingRight="$1" alignItems="center" borderRadius="$card" backgroundColor="$card">
+    <XStack paddingRight="$1" alignItems="center" borderRadius="$panel" backgroundColor="$card">
       {children}
     </XStack>
   );
