@@ -1,0 +1,30 @@
+// Looking inside the browser's storage, and ending the browser without warning.
+import type { Page } from "@playwright/test";
+
+/** The files in every folder of this name, by their own names. */
+export async function storedFiles(page: Page, folder: string) {
+  const files = await page.evaluate(async (wanted) => {
+    const found: [string, string][] = [];
+    for await (const archive of (await navigator.storage.getDirectory()).values()) {
+      if (archive.kind !== "directory") continue;
+      const inside = await archive.getDirectoryHandle(wanted).catch(() => null);
+      for await (const [name, handle] of inside ?? []) {
+        // Chromium's own draft of a file that is being written.
+        if (name.endsWith(".crswap")) continue;
+        found.push([name, new Uint8Array(await (await handle.getFile()).arrayBuffer()).toBase64()]);
+      }
+    }
+    return found;
+  }, folder);
+  return new Map(files.map(([name, data]) => [name, Buffer.from(data, "base64")]));
+}
+
+export async function killBrowser(page: Page) {
+  const context = page.context();
+  const session = await context.browser()!.newBrowserCDPSession();
+  const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+  const closed = context.waitForEvent("close");
+  // Playwright starts the browser as the leader of its own process group.
+  process.kill(-processInfo.find(({ type }) => type === "browser")!.id, "SIGKILL");
+  await closed;
+}
