@@ -6,7 +6,7 @@ import { filesIn } from "./intake";
 export const FAULTS = ["endBefore", "endAfter", "fullDisk", "error"] as const;
 type Fault = (typeof FAULTS)[number];
 
-const TAKES_SPACE = /create|write|copy|move|INSERT|UPDATE|COMMIT/;
+const TAKES_SPACE = /create|write|copy|move|INSERT|REPLACE|UPDATE|COMMIT/;
 
 let plan: { fault: Fault; stepsLeft: number } | undefined;
 let state: "well" | "ended" | "full" = "well";
@@ -47,6 +47,8 @@ export function step<T>(name: string, work: () => T): T {
   return result;
 }
 
+const verbOf = (sql: string) => /\w+/.exec(sql)![0];
+
 function intercept(target, method: string, nameOf: (...args) => string, isAsync = false) {
   const real = target[method];
   target[method] = function (...args) {
@@ -69,9 +71,15 @@ export function interceptStorage() {
   const open = sqlite.openDatabaseAsync;
   jest.spyOn(sqlite, "openDatabaseAsync").mockImplementation(async (name) => {
     const connection = await open(name);
-    for (const method of ["execAsync", "runAsync", "getAllAsync", "getFirstAsync"]) {
-      intercept(connection, method, (sql) => /\w+/.exec(sql)![0], true);
+    for (const method of ["execAsync", "getAllAsync", "getFirstAsync"]) {
+      intercept(connection, method, verbOf, true);
     }
+    const prepare = connection.prepareAsync;
+    connection.prepareAsync = async (sql: string) => {
+      const statement = await prepare(sql);
+      intercept(statement, "executeAsync", () => verbOf(sql), true);
+      return statement;
+    };
     return connection;
   });
 }

@@ -121,7 +121,7 @@ export class File extends Entry {
         throw new Error(`response has status: ${response.resume().statusCode}`);
       await pipeline(
         response.on("data", () => onProgress?.()),
-        fs.createWriteStream(to.at, { flags: "wx" }),
+        fs.createWriteStream("", { fd: fs.openSync(to.at, "wx") }),
       );
       return to;
     } catch (error) {

@@ -25,10 +25,19 @@ export async function openDatabaseAsync(name: string) {
     execAsync: (sql: string) => call(() => void db.exec(sql)),
     getAllAsync: (sql: string, params?: unknown[]) => call(() => rows(sql, params)),
     getFirstAsync: (sql: string, params?: unknown[]) => call(() => rows(sql, params)[0] ?? null),
-    runAsync: (sql: string, params: unknown[] = []) =>
+    prepareAsync: (sql: string) =>
       call(() => {
-        const { changes, lastInsertRowid } = db.prepare(sql).run(bind(params));
-        return { changes, lastInsertRowId: Number(lastInsertRowid) };
+        let statement: Sqlite.Statement | null = db.prepare(sql);
+        return {
+          executeAsync: (params: unknown[]) =>
+            call(() => {
+              if (!statement) throw new Error("Access to closed resource");
+              if (statement.reader) throw new Error("SQL statements in progress");
+              const { changes, lastInsertRowid } = statement.run(bind(params));
+              return { changes, lastInsertRowId: Number(lastInsertRowid) };
+            }),
+          finalizeAsync: async () => void (statement = null),
+        };
       }),
     isInTransactionAsync: () => call(() => db.inTransaction),
     closeAsync: () => call(() => void db.close()),
