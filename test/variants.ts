@@ -164,6 +164,7 @@ export async function drawVariants(): Promise<Variant[]> {
 
 /** The same JPEG picture in bytes of its own. */
 export function withComment(jpeg: Buffer, text: string) {
-  const comment = Buffer.from([0xff, 0xfe, 0, text.length + 2, ...Buffer.from(text)]);
+  const comment = Buffer.from(`\xff\xfe\0\0${text}`, "latin1");
+  comment.writeUInt16BE(text.length + 2, 2);
   return Buffer.concat([jpeg.subarray(0, 2), comment, jpeg.subarray(2)]);
 }

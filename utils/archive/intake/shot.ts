@@ -59,18 +59,11 @@ export async function keepShot(archive: Archive, press: Press, photo: IncomingFi
     const bytes = await photo.read();
     const mime = typeOf(bytes) ?? "image/jpeg";
     const originalPath = originalPathFor(archive.id, press.id, mime);
-    await photo.keepAs(originalPath);
-    isOnDisk = true;
+    const moved = photo.keepAs(originalPath).then(() => (isOnDisk = true));
+    const [hash] = await Promise.all([sha256(bytes), moved]);
 
     const { width = 0, height = 0 } = describePicture(bytes, mime) ?? {};
-    const file = {
-      originalPath,
-      mime,
-      width,
-      height,
-      bytes: bytes.length,
-      sha256: await sha256(bytes),
-    };
+    const file = { originalPath, mime, width, height, bytes: bytes.length, sha256: hash };
     await archive.db.write((tx) =>
       recordImage(tx, {
         id: press.id,

@@ -1,0 +1,117 @@
+import fc from "fast-check";
+import { drawQuarters, drawVariants, SIZE, withComment } from "../../test/variants";
+import { describePicture, isCutShort, typeOf } from "./describe";
+
+let variants;
+beforeAll(async () => void (variants = await drawVariants()));
+
+const own = (...parts) => new Uint8Array(Buffer.concat(parts));
+const anyVariant = () => fc.constantFrom(...variants.keys()).map((index) => variants[index]);
+const place = fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true });
+
+test("each variant has its type and displayed size, with or without trailing data", () => {
+  for (const { name, mime, bytes } of variants) {
+    for (const trailer of ["", "\0".repeat(20), "Edited with a tool that appends its name"]) {
+      const file = own(bytes, Buffer.from(trailer));
+      expect([name, typeOf(file), isCutShort(file, mime), describePicture(file, mime)]).toEqual([
+        name,
+        mime,
+        false,
+        { ...SIZE, takenAt: null },
+      ]);
+    }
+  }
+});
+
+test("a file cut anywhere is seen to be cut short", () => {
+  for (const { name, mime, bytes } of variants) {
+    const step = Math.ceil(bytes.length / 40);
+    for (let length = bytes.length - 2; length > 16; length -= step) {
+      expect([name, length, isCutShort(own(bytes.subarray(0, length)), mime)]).toEqual([
+        name,
+        length,
+        true,
+      ]);
+    }
+  }
+});
+
+test("damage anywhere in a header gives an answer and no exception", () =>
+  fc.assert(
+    fc.property(
+      anyVariant(),
+      fc.array(fc.tuple(place, fc.nat(255))),
+      fc.boolean(),
+      ({ mime, bytes }, changes, atEnd) => {
+        const file = own(bytes);
+        for (const [at, value] of changes) {
+          const offset = Math.floor(at * Math.min(file.length, 400));
+          file[atEnd ? file.length - 1 - offset : offset] = value;
+        }
+        expect(typeof isCutShort(file, mime)).toBe("boolean");
+        const { width = 1, height = 1 } = describePicture(file, mime) ?? {};
+        expect(Number.isInteger(width) && Number.isInteger(height)).toBe(true);
+      },
+    ),
+    { numRuns: 500 },
+  ));
+
+test.each(["jpeg", "png", "webp", "avif"])("reads the date of a %s file", async (format) => {
+  const IFD2 = { DateTimeOriginal: "2024:01:12 21:38:53", OffsetTimeOriginal: "-08:00" };
+  const file = own(
+    await drawQuarters().withExif({ IFD2 }).toFormat(format, { effort: 1 }).toBuffer(),
+  );
+  expect(describePicture(file, typeOf(file)).takenAt).toBe("2024-01-12T21:38:53-08:00");
+});
+
+test("finds a JPEG's header behind a megabyte of other segments", async () => {
+  const exif = { IFD2: { DateTimeOriginal: "2020:05:06 07:08:09" } };
+  let file = await drawQuarters().withExif(exif).jpeg().toBuffer();
+  for (let count = 0; count < 16; count++) file = withComment(file, "x".repeat(65_000));
+  expect(describePicture(own(file), "image/jpeg")).toEqual({
+    ...SIZE,
+    takenAt: "2020-05-06T07:08:09",
+  });
+});
+
+test("an embedded thumbnail's end is not the JPEG's", async () => {
+  const file = withComment(await drawQuarters().jpeg().toBuffer(), "\xff\xd9");
+  expect(isCutShort(own(file.subarray(0, 8)), "image/jpeg")).toBe(true);
+});
+
+function box(type, ...content) {
+  const body = Buffer.concat(content.map((part) => Buffer.from(part)));
+  return Buffer.concat([longs(body.length + 8), Buffer.from(type), body]);
+}
+const longs = (...values) => Buffer.from(Uint32Array.from(values).buffer).swap32();
+
+test("a HEIC's size is its main picture's, cropped and then turned", () => {
+  const tile = box("ispe", longs(0, 512, 512));
+  const main = [
+    box("ispe", longs(0, 4032, 3024)),
+    box("clap", longs(4001, 1, 6000, 2, 0, 1, 0, 1)),
+    box("irot", [3]),
+  ];
+  const uses = box("ipma", longs(0, 2), [0, 1, 1, 0x81], [0, 2, 3, 2, 0x83, 0x84]);
+  const file = own(
+    box("ftyp", "mif1", longs(0), "mif1heic"),
+    box(
+      "meta",
+      longs(0),
+      box("pitm", longs(0), [0, 2]),
+      box("iprp", box("ipco", tile, ...main), uses),
+    ),
+  );
+  expect(describePicture(file, typeOf(file))).toMatchObject({ width: 3000, height: 4001 });
+});
+
+test.each([
+  [box("ftyp", "mif1", longs(0), "mif1avif"), "image/avif"],
+  [box("ftyp", "avis", longs(0), "msf1"), "image/avif"],
+  [box("ftyp", "heix", longs(0), "mif1"), "image/heic"],
+  [box("ftyp", "isom", longs(0), "mp41"), null],
+  [Buffer.from("RIFF\0\0\0\0WAVEfmt "), null],
+  [Buffer.from("GIF89a"), null],
+])("tells types apart by their first bytes (%#)", (bytes, mime) => {
+  expect(typeOf(own(bytes))).toBe(mime);
+});
