@@ -13,7 +13,7 @@ import { LabSettingsScreen } from "../views/labs/LabSettingsScreen";
 import { OrganiseScreen } from "../views/organise/OrganiseScreen";
 import { DeleteAccountScreen } from "../views/settings/DeleteAccountScreen";
 import { ErrorLogScreen } from "../views/settings/ErrorLogScreen";
-import { coveredStyle } from "./coveredStyle";
+import { coveredStyle, DETACH_COVERED } from "./coveredStyle";
 import { linking } from "./linking";
 import { HEADER, useNavigationTheme } from "./navigationTheme";
 import { Tabs } from "./Tabs";
@@ -30,6 +30,7 @@ export function Navigation(): ReactNode {
       documentTitle={{ formatter: () => "Microscope Photo Organizer" }}
     >
       <Stack.Navigator
+        detachInactiveScreens={DETACH_COVERED}
         screenOptions={({ navigation, route }) => ({
           ...HEADER,
           cardStyle: [{ flex: 1 }, coveredStyle(route.key, navigation.getState())],

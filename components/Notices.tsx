@@ -9,6 +9,8 @@ import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
+const HEADER_CLEARANCE = 68;
+
 const dismiss = (): void => notice.set(null);
 
 export function Notices(): ReactNode {
@@ -29,7 +31,7 @@ export function Notices(): ReactNode {
       position="absolute"
       left="$3"
       right="$3"
-      {...(atTop ? { top: top + 8 } : { bottom: bottom + TAB_BAR_HEIGHT + 12 })}
+      {...(atTop ? { top: top + HEADER_CLEARANCE } : { bottom: bottom + TAB_BAR_HEIGHT + 12 })}
       alignItems="center"
       pointerEvents="box-none"
     >

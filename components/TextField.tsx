@@ -8,15 +8,15 @@ interface Props extends InputProps, Pick<FieldProps, "hint"> {
   name: string;
 }
 
+/** Its error shows from the first submit. Shown on blur, it would move a button from under a press. */
 export function TextField({ name, hint, ...props }: Props): ReactNode {
-  const [{ value }, { touched, error }, { setValue, setTouched }] = useField<string>(name);
+  const [{ value }, { touched, error }, { setValue }] = useField<string>(name);
   const shown = touched ? error : undefined;
   return (
     <Field label={props.label} hint={hint} error={shown}>
       <Input
         value={value}
         onChangeText={(text) => void setValue(text)}
-        onBlur={() => void setTouched(true)}
         invalid={shown !== undefined}
         {...props}
       />

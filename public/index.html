@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      button {
+        text-align: inherit;
+      }
     </style>
   </head>
   <body>
