@@ -5,7 +5,8 @@ import { readZip } from "../test/readZip";
 import { hasSamples, samplePath } from "../test/samples";
 import { createAccount, signIn } from "./support/account";
 import { importFiles, takeShot } from "./support/capture";
-import { downloadWith, exportZip } from "./support/export";
+import { shareOriginal } from "./support/detail";
+import { exportZip } from "./support/export";
 import { expect, test } from "./support/fixtures";
 import {
   button,
@@ -47,15 +48,15 @@ test("offline and without an account: everything, the current results, one image
   await openTab(page, "Archive");
   await field(page, "Search").fill("moss");
   await expect(tiles(page)).toHaveCount(1);
-  await button(page, /^Export/).click();
+  await button(page, "Share these results").click();
   await expect(text(page, /^1 image, /)).toBeVisible();
-  expect(readZip((await downloadWith(page, "Export ZIP")).bytes).rows).toEqual([shot]);
+  expect(readZip((await shareOriginal(page, "Export ZIP")).bytes).rows).toEqual([shot]);
   await expect(text(page, "Exported 1 original")).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole("radio", { name: "Single images" }).click();
-  const single = await downloadWith(page, /^=1\+1/);
-  expect([single.name, hashOf(single.bytes)]).toEqual([shot.file, shot.sha256]);
+  const single = await shareOriginal(page, /^=1\+1/);
+  expect([single.name, single.sha256]).toEqual([shot.file, shot.sha256]);
   await expectAccessible(page);
 });
 

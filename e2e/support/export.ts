@@ -1,16 +1,8 @@
 // Exporting as a user does.
-import fs from "node:fs";
 import { expect, type Page } from "@playwright/test";
 import { readZip } from "../../test/readZip";
+import { goBack, shareOriginal } from "./detail";
 import { button, openTab, text } from "./screen";
-
-/** The file that the browser saves when this button is pressed. */
-export async function downloadWith(page: Page, name: string | RegExp) {
-  const starting = page.waitForEvent("download");
-  await button(page, name).click();
-  const download = await starting;
-  return { name: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };
-}
 
 /** From any tab to the ZIP's rows, each checked against its file. Ends on Settings. */
 export async function exportZip(page: Page, { collection }: { collection?: string } = {}) {
@@ -20,8 +12,8 @@ export async function exportZip(page: Page, { collection }: { collection?: strin
     await page.getByRole("radio", { name: "A collection" }).click();
     await page.getByRole("dialog").getByRole("radio", { name: collection }).click();
   }
-  const { bytes } = await downloadWith(page, "Export ZIP");
+  const { bytes } = await shareOriginal(page, "Export ZIP");
   await expect(text(page, /^Exported \d/)).toBeVisible();
-  await button(page, "Back").click();
+  await goBack(page);
   return readZip(bytes).rows;
 }

@@ -2,6 +2,8 @@
 import * as yup from "yup";
 import { credentialsSchema, registrationSchema } from "../../contract/accountSchemas";
 import { parseServerAddress } from "./serverAddress";
+import type { FormKind } from "./session";
+import { createAccount, signIn } from "./signIn";
 
 const server = yup.object({
   serverUrl: yup
@@ -12,3 +14,13 @@ const server = yup.object({
 
 export const signInForm = credentialsSchema.concat(server);
 export const createForm = registrationSchema.concat(server);
+
+/** Takes values that passed the form's checks, still as they were typed. */
+export function submitForm(kind: FormKind, values: object): Promise<void> {
+  if (kind === "create") {
+    const { serverUrl, ...registration } = createForm.cast(values, { stripUnknown: true });
+    return createAccount(serverUrl, registration);
+  }
+  const { serverUrl, ...credentials } = signInForm.cast(values, { stripUnknown: true });
+  return signIn(serverUrl, credentials);
+}

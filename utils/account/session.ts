@@ -18,9 +18,11 @@ export interface Session {
 
 export const session = setting<Session | null>("session", null);
 
+export type FormKind = "signIn" | "create";
+
 /** How Sign-in opens. */
 export interface SignInPrompt {
-  form?: "signIn" | "create";
+  form?: FormKind;
   /** Fills in the form. */
   identity?: Identity;
   /** Why the user is here. */
@@ -36,12 +38,15 @@ export function showSignIn(prompt: SignInPrompt = {}): void {
   session.set(null);
 }
 
+const RECONNECTING =
+  "Sign in to reconnect. If your server has moved, give its new address. If it was reset, create your account again. Your archive comes with you.";
+
 /** For whatever needs a server: leads to creating an account, or to reconnecting one. */
 export function offerAccount(): void {
   const current = session.get();
   showSignIn(
     current?.identity
-      ? { form: "signIn", identity: current.identity, resume: current }
+      ? { identity: current.identity, resume: current, reason: RECONNECTING }
       : { form: "create" },
   );
 }

@@ -34,7 +34,6 @@ export function endRefusedSession(token: string): void {
   const current = session.get();
   if (current?.token !== token) return;
   showSignIn({
-    form: "signIn",
     identity: current.identity,
     reason:
       "The server has signed you out. Your photos are still on this device: sign in to carry on.",

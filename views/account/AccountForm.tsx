@@ -10,11 +10,10 @@ import { Segments } from "../../components/Segments";
 import { SwitchRow } from "../../components/SwitchRow";
 import { Text } from "../../components/Text";
 import { TextField } from "../../components/TextField";
-import { useAction } from "../../hooks/useAction";
-import { createForm, signInForm } from "../../utils/account/forms";
+import type { Action } from "../../hooks/useAction";
+import { createForm, signInForm, type submitForm } from "../../utils/account/forms";
 import { lastServer } from "../../utils/account/serverAddress";
 import type { SignInPrompt } from "../../utils/account/session";
-import { createAccount, signIn } from "../../utils/account/signIn";
 
 const FORMS = [
   { value: "signIn", label: "I have an account" },
@@ -23,27 +22,19 @@ const FORMS = [
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 
-export function AccountForm({ prompt }: { prompt: SignInPrompt }): ReactNode {
-  const { identity, reason, resume } = prompt;
+interface Props {
+  prompt: SignInPrompt;
+  submit: Action<Parameters<typeof submitForm>>;
+}
+
+export function AccountForm({ prompt, submit }: Props): ReactNode {
+  const { identity } = prompt;
   const [form, setForm] = useState(prompt.form ?? "signIn");
   const [passwordShown, setPasswordShown] = useState(false);
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
   const creating = form === "create";
 
-  const submit = useAction(
-    "Signing in",
-    async (values: object) => {
-      if (creating) {
-        const { serverUrl, ...registration } = createForm.cast(values, { stripUnknown: true });
-        await createAccount(serverUrl, registration);
-      } else {
-        const { serverUrl, ...credentials } = signInForm.cast(values, { stripUnknown: true });
-        await signIn(serverUrl, credentials);
-      }
-    },
-    { inline: true },
-  );
   const formik = useFormik({
     initialValues: {
       displayName: identity?.user.displayName ?? "",
@@ -53,32 +44,20 @@ export function AccountForm({ prompt }: { prompt: SignInPrompt }): ReactNode {
       backupOn: false,
     },
     validationSchema: creating ? createForm : signInForm,
-    onSubmit: (values) => submit.run(values),
+    onSubmit: (values) => submit.run(form, values),
   });
+  const failure = formik.submitCount > 0 ? submit.error : undefined;
   const send = (): void => void formik.submitForm();
 
   return (
     <FormikProvider value={formik}>
       <YStack gap="$3">
-        {(reason || resume) && (
-          <Text
-            kind="small"
-            role="alert"
-            padding="$3"
-            borderRadius="$panel"
-            color="$blueText"
-            backgroundColor="$blueFill"
-          >
-            {reason ??
-              "Sign in to reconnect. If your server has moved or was reset, give its new address or create your account again: your archive comes with you."}
-          </Text>
-        )}
         <Segments
           options={FORMS}
           value={form}
           onChange={(next) => {
             setForm(next);
-            void formik.setTouched({}, false);
+            formik.resetForm({ values: formik.values });
           }}
         />
         {creating && (
@@ -133,15 +112,20 @@ export function AccountForm({ prompt }: { prompt: SignInPrompt }): ReactNode {
           <Section>
             <SwitchRow
               title="Back up my archive"
-              subtitle="Keeps a copy of every photo on this server"
+              subtitle="Copies every photo to this server"
               on={formik.values.backupOn}
               onChange={(on) => void formik.setFieldValue("backupOn", on)}
             />
           </Section>
         )}
-        <ErrorText message={submit.error} />
-        <Button label={creating ? "Create account" : "Sign in"} busy={submit.busy} onPress={send} />
-        {submit.error && !creating && (
+        <ErrorText message={failure} />
+        <Button
+          tone="green"
+          label={creating ? "Create account" : "Sign in"}
+          busy={submit.busy}
+          onPress={send}
+        />
+        {failure && !creating && (
           <Text kind="caption" textAlign="center">
             Forgotten your password? Whoever runs your server can set a new one.
           </Text>

@@ -1,21 +1,24 @@
 import { useEffect, type ReactNode } from "react";
-import { Image } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { YStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 import { Button } from "../../components/Button";
 import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
+import { useAction } from "../../hooks/useAction";
 import { useObservable } from "../../hooks/useObservable";
+import { submitForm } from "../../utils/account/forms";
 import { session, signInPrompt } from "../../utils/account/session";
 import { startWithoutAccount } from "../../utils/account/signIn";
 import { betweenSessions } from "../../utils/account/workspace";
 import { forgetScreenAddress } from "../../utils/device/page";
 import { AccountForm } from "./AccountForm";
+import { Masthead } from "./Masthead";
 
 export function SignInScreen(): ReactNode {
   const prompt = useObservable(signInPrompt);
   const { top } = useSafeAreaInsets();
-  const { resume } = prompt;
+  const submit = useAction("Signing in", submitForm, { inline: true });
+  const { reason, resume } = prompt;
   useEffect(() => {
     forgetScreenAddress();
     // A deleted account's photos go now, without waiting for the next session.
@@ -25,47 +28,33 @@ export function SignInScreen(): ReactNode {
   return (
     <YStack flex={1} paddingTop={top}>
       <Page>
-        <YStack
-          flexGrow={1}
-          width="100%"
-          maxWidth={420}
-          alignSelf="center"
-          justifyContent="center"
-          gap="$4"
-        >
-          <YStack alignItems="center" gap="$1">
-            <Image
-              aria-hidden
-              source={require("../../assets/splash.png")}
-              style={{ width: 96, height: 96, marginVertical: -6 }}
-            />
-            <Text kind="title" role="heading" aria-level={1} textAlign="center">
-              Microscope Photo Organizer
+        <YStack width="100%" maxWidth={420} alignSelf="center" gap="$3">
+          <Masthead />
+          {reason && (
+            <Text
+              kind="small"
+              role="alert"
+              padding="$3"
+              borderRadius="$panel"
+              backgroundColor="$card"
+            >
+              {reason}
             </Text>
-            <Text kind="quiet" textAlign="center">
-              Every slide, timestamped and kept as taken.
-            </Text>
-          </YStack>
-          {resume ? (
-            <Button
-              tone="grey"
-              label="Carry on without the server"
-              onPress={() => session.set(resume)}
-            />
-          ) : (
-            <YStack gap="$1">
-              <Button
-                tone="peach"
-                icon="aperture"
-                label="Start without an account"
-                onPress={startWithoutAccount}
-              />
-              <Text kind="caption" textAlign="center">
-                Photos stay on this device. Labs and backup need an account.
-              </Text>
-            </YStack>
           )}
-          <AccountForm prompt={prompt} />
+          <Button
+            icon="aperture"
+            label={resume ? "Carry on without the server" : "Start without an account"}
+            disabled={submit.busy}
+            onPress={resume ? () => session.set(resume) : startWithoutAccount}
+          />
+          <XStack gap="$3" alignItems="center">
+            <YStack flex={1} height={1} backgroundColor="$line" />
+            <Text kind="quiet" flexShrink={1}>
+              or, for labs and backup
+            </Text>
+            <YStack flex={1} height={1} backgroundColor="$line" />
+          </XStack>
+          <AccountForm prompt={prompt} submit={submit} />
         </YStack>
       </Page>
     </YStack>

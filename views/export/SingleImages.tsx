@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { XStack } from "tamagui";
 import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
 import { Loading } from "../../components/Loading";
 import { ReadFailed } from "../../components/ReadFailed";
 import { Row } from "../../components/Row";
@@ -35,10 +36,10 @@ export function SingleImages({ query }: { query: ArchiveQuery }): ReactNode {
         {tiles.map((tile) => (
           <Row
             key={tile.id}
-            icon="share-outline"
+            start={<Thumbnail {...tile} size={40} />}
             title={tile.title || tile.specimen || "Untitled"}
             subtitle={formatCapturedAt(tile.capturedAt)}
-            end={<Thumbnail {...tile} size={40} />}
+            end={<Icon name="share-outline" color="blueText" />}
             disabled={share.busy}
             onPress={() => void share.run(tile)}
           />

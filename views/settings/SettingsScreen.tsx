@@ -36,10 +36,7 @@ export function SettingsScreen(): ReactNode {
         <StorageRow />
         <Row icon="download-outline" title="Export" onPress={() => navigate("Export")} />
       </Section>
-      <Section
-        title="About"
-        footer="No adverts and no analytics. The app talks to your server only."
-      >
+      <Section title="About" footer="No adverts and no analytics.">
         <Row
           icon="bug-outline"
           title="Error log"
