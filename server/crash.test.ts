@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { seededRandom } from "../test/pictures";
 import { startServer } from "../test/runningServer";
 import { createClient, recordOf, register, sha256 } from "../test/server/client";
-import { createData } from "../test/server/site";
+import { createData } from "../test/server/data";
 
 const PIECE = 100_000;
 

@@ -2,7 +2,8 @@
 import { sql } from "kysely";
 import { randomBytes, randomUUID } from "node:crypto";
 import { createClient, recordOf } from "../test/server/client";
-import { eventually, onPostgres, openSite } from "../test/server/site";
+import { onPostgres } from "../test/server/data";
+import { eventually, openSite } from "../test/server/site";
 import { startServer } from "./start";
 
 (onPostgres ? describe : describe.skip)("two instances", () => {

@@ -1,7 +1,7 @@
 import { spawnSync } from "node:child_process";
 import { startServer } from "../test/runningServer";
 import { createClient, emailOf, register } from "../test/server/client";
-import { createData } from "../test/server/site";
+import { createData } from "../test/server/data";
 
 let data;
 beforeEach(async () => (data = await createData()));

@@ -11,6 +11,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   // Anything less acknowledges commits that a power cut would lose.
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
+  database.pragma("secure_delete = ON");
   const listeners = new Set<Listener>();
 
   return {

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { recordOf } from "../../test/server/client";
-import { onPostgres, openSite } from "../../test/server/site";
+import { onPostgres } from "../../test/server/data";
+import { openSite } from "../../test/server/site";
 import { putImage } from "./edits";
 
 let site, user;

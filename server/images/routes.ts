@@ -4,6 +4,7 @@ import { labelSchema } from "../../contract/labelSchemas";
 import { parse } from "../../contract/refusals";
 import { idOf, queryOf, withoutAnswer } from "../http/requests";
 import { deleteLabel, putLabel } from "../labels/labels";
+import { logError } from "../log";
 import type { Services } from "../services";
 import { accessImage } from "./access";
 import { readChanges } from "./changes";
@@ -29,7 +30,7 @@ export function imageRoutes(app: FastifyInstance, { store, memberFiles }: Servic
   app.get("/images/:id", async (request) => {
     const { userId } = request.caller;
     const { image } = await accessImage(store.db, idOf(request), userId);
-    if (image.ownerId !== userId) await memberFiles.settle(image);
+    if (image.ownerId !== userId) await memberFiles.settle(image).catch(logError);
     return viewFor(store.db, image, userId);
   });
 

@@ -1,8 +1,9 @@
 // How images name labels: by a link for a tag or a collection, and by a field for the category.
+import type { SelectQueryBuilder } from "kysely";
 import type { ImageEdit, LabelLink } from "../../contract/images";
 import { mergeLinks } from "../../contract/merge";
 import type { Write } from "../db/store";
-import { bit, type Db, type Ids } from "../db/tables";
+import { bit, type Db, type Ids, type Tables } from "../db/tables";
 
 /** Each image's links, in the order that merging leaves them. */
 export async function readLinks(db: Db, imageIds: Ids): Promise<Map<string, LabelLink[]>> {
@@ -61,7 +62,11 @@ export async function resolveLabels(db: Db, ownerId: string, edit: ImageEdit): P
   };
 }
 
-function linkedImages(db: Db, ownerId: string, labelId: string) {
+function linkedImages(
+  db: Db,
+  ownerId: string,
+  labelId: string,
+): SelectQueryBuilder<Tables, "links", { id: string }> {
   return db
     .selectFrom("links")
     .select("imageId as id")

@@ -2,6 +2,9 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import type { Storage } from "./storage";
 
+/** Reads and writes this large cost far less than Node's default. */
+export const BUFFER_BYTES = 512 * 1024;
+
 async function syncToDisk(target: string, flags: "r" | "r+"): Promise<void> {
   const handle = await fs.open(target, flags);
   try {
@@ -34,7 +37,8 @@ export async function openDisk(dataDir: string): Promise<Storage> {
       await fs.rename(file, target);
       await Promise.all([syncFolder(folder), syncFolder(root)]);
     },
-    read: async (key) => (await fs.open(path.join(root, key))).createReadStream(),
+    read: async (key) =>
+      (await fs.open(path.join(root, key))).createReadStream({ highWaterMark: BUFFER_BYTES }),
     remove: (prefix) => fs.rm(path.join(root, prefix), { recursive: true, force: true }),
     close() {},
   };

@@ -6,6 +6,8 @@ import type { Storage } from "./storage";
 
 export async function openS3(settings: S3Settings): Promise<Storage> {
   const { endpoint, region, bucket: Bucket, accessKeyId, secretAccessKey } = settings;
+  // The SDK is pinned to a release that runs on Node 20, so its warning about later ones is noise.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
   const s3 = await import("@aws-sdk/client-s3");
   // Everything is explicit, so that the SDK never looks around the machine for keys or a region.
   const client = new s3.S3Client({

@@ -1,15 +1,12 @@
 // Files on their way into storage. They are checked here, so storage never holds a bad one.
 import { createHash, randomUUID } from "node:crypto";
-import { createWriteStream, openSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { PassThrough, type Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { makeFolder } from "./disk";
+import { BUFFER_BYTES, makeFolder } from "./disk";
 
 const ABANDONED_MS = 60 * 60_000;
-/** Enough for the disk to take large writes while the next chunks are hashed. */
-const WRITE_BUFFER_BYTES = 1 << 20;
 
 export interface Scratch {
   /** Lends a path, and afterwards removes whatever is still there. */
@@ -64,7 +61,7 @@ export async function measure(
 }
 
 export async function spool(chunks: AsyncIterable<Buffer>, file: string): Promise<Measured> {
-  // Opened at once: a failure could otherwise be cleared up before the file came to exist.
-  const fd = openSync(file, "w");
-  return measure(chunks, createWriteStream(file, { fd, highWaterMark: WRITE_BUFFER_BYTES }));
+  // Opened first: a quick failure could otherwise be cleared up before the file came to exist.
+  const handle = await fs.open(file, "w");
+  return measure(chunks, handle.createWriteStream({ highWaterMark: BUFFER_BYTES }));
 }

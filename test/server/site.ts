@@ -1,76 +1,9 @@
-// The server inside the test's own process, on data of its own. With TEST_DATABASE_URL and
-// TEST_S3_*, which .ci/services sets, that data is in PostgreSQL and S3.
-import { CreateBucketCommand, paginateListObjectsV2, S3Client } from "@aws-sdk/client-s3";
+// The server inside the test's own process, on data of its own.
 import { randomUUID } from "node:crypto";
-import fs from "node:fs";
-import os from "node:os";
-import path from "node:path";
-import pg from "pg";
 import { createAccount } from "../../server/accounts/accounts";
 import { startServer } from "../../server/start";
 import { createClient, recordOf } from "./client";
-
-const { TEST_DATABASE_URL, TEST_S3_ENDPOINT, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } =
-  process.env;
-
-export const onPostgres = Boolean(TEST_DATABASE_URL);
-
-async function administer(statement: string) {
-  const client = new pg.Client(TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-/** Empty storage, and the settings that point a server at it. */
-export async function createData() {
-  const name = `test${randomUUID().replaceAll("-", "")}`;
-  const DATA_DIR = fs.mkdtempSync(path.join(os.tmpdir(), "microscope-server-"));
-  const env: Record<string, string> = { DATA_DIR, PORT: "0" };
-  if (TEST_DATABASE_URL) {
-    await administer(`create database ${name}`);
-    env.DATABASE_URL = new URL(name, TEST_DATABASE_URL).href;
-  }
-  const credentials = {
-    accessKeyId: TEST_S3_ACCESS_KEY_ID,
-    secretAccessKey: TEST_S3_SECRET_ACCESS_KEY,
-  };
-  const s3 =
-    TEST_S3_ENDPOINT &&
-    new S3Client({
-      endpoint: TEST_S3_ENDPOINT,
-      region: "us-east-1",
-      credentials,
-      forcePathStyle: true,
-    });
-  if (s3) {
-    await s3.send(new CreateBucketCommand({ Bucket: name }));
-    env.S3_ENDPOINT = TEST_S3_ENDPOINT;
-    env.S3_BUCKET = name;
-    env.S3_ACCESS_KEY_ID = credentials.accessKeyId;
-    env.S3_SECRET_ACCESS_KEY = credentials.secretAccessKey;
-  }
-
-  return {
-    env,
-    async storedKeys() {
-      if (!s3) {
-        return fs
-          .readdirSync(path.join(DATA_DIR, "files"), { recursive: true })
-          .filter((key) => key.includes("/"));
-      }
-      const keys = [];
-      for await (const page of paginateListObjectsV2({ client: s3 }, { Bucket: name })) {
-        keys.push(...(page.Contents ?? []).map(({ Key }) => Key));
-      }
-      return keys;
-    },
-    async remove() {
-      if (s3) s3.destroy();
-      if (TEST_DATABASE_URL) await administer(`drop database ${name} with (force)`);
-      fs.rmSync(DATA_DIR, { recursive: true, force: true });
-    },
-  };
-}
+import { createData } from "./data";
 
 export async function openSite(settings = {}, webRoot?: string) {
   const data = await createData();
