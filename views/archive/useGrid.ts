@@ -35,7 +35,7 @@ export function useGrid(query: ArchiveQuery, columns: number): Grid {
   const [restarting, setRestarting] = useState(false);
   const [inSight, setInSight] = useState<number | null>(null);
   const [shown, setShown] = useState<Shown>();
-  // A browser hides a covered screen, and a hidden list measures every row as nothing.
+  // A covered grid holds still, and leaves the time to whatever covers it, such as the camera.
   const focused = useIsFocused();
 
   function toTop(): void {
