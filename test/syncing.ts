@@ -24,8 +24,6 @@ export { setConnected };
 /** Lets this much time pass, and whatever it sets off finish. */
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-export const never = () => new Promise<never>(() => {});
-
 /** Archives any bytes as a shot, which to syncing is all that an original is. */
 export async function addImage(
   archive: Archive,

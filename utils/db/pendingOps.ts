@@ -1,6 +1,6 @@
 // Adding ops to the queue. Only what is due to leave the device ever has one.
-import type { Transaction } from "./database";
-import { listOf, raw, sql, type Sql } from "./sql";
+import type { Reader, Transaction } from "./database";
+import { listOf, raw, readValues, sql, type Sql } from "./sql";
 
 export type Entity = "image" | "label";
 
@@ -22,6 +22,18 @@ const LABEL_DUE = sql`(${BACKUP_ON}
 /** Others wait for what is in a lab, so it goes ahead of any backlog. */
 const URGENT = raw("e.lab_id IS NOT NULL OR coalesce(s.in_lab, 0)");
 const INTO = raw("INTO pending_ops (kind, entity, entity_id, urgent)");
+
+/** Those that can matter to the queue. It reads only indexes, so a large personal edit stays quick. */
+export function ofConcern(db: Reader, ids: readonly string[]): Promise<string[]> {
+  return readValues(
+    db,
+    sql`SELECT value FROM ${listOf(ids)} WHERE ${BACKUP_ON}
+      OR EXISTS (SELECT 1 FROM server_images WHERE id = value)
+      OR EXISTS (SELECT 1 FROM pending_ops WHERE entity_id = value)
+      OR EXISTS (SELECT 1 FROM images INDEXED BY images_in_labs
+        WHERE id = value AND lab_id IS NOT NULL)`,
+  );
+}
 
 export async function addRecordOps(tx: Transaction, which: Sql): Promise<void> {
   await tx.run(

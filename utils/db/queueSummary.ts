@@ -49,7 +49,7 @@ export async function readTroubles(db: Reader): Promise<Trouble[]> {
       FROM pending_ops
         LEFT JOIN images ON images.id = entity_id
         LEFT JOIN labels ON labels.id = entity_id
-      WHERE error IS NOT NULL
+      WHERE pending_ops.id IN (SELECT id FROM pending_ops WHERE error IS NOT NULL)
       GROUP BY entity_id ORDER BY failed DESC, pending_ops.id LIMIT ${TROUBLES_SHOWN}`,
   );
   return rows.map((row) => ({ ...row, failed: !!row.failed, posting: !!row.posting }));

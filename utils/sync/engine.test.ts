@@ -6,7 +6,6 @@ import {
   addImage,
   addThumbnail,
   holdAnswer,
-  never,
   oneDevice,
   onFakeClock,
   pass,
@@ -14,13 +13,20 @@ import {
   watch,
 } from "../../test/syncing";
 import { ApiError } from "../api/error";
-import { failing, workingNetwork, type MemoryServer, type Network } from "../api/memoryServer";
+import {
+  failing,
+  workingNetwork,
+  type Call,
+  type MemoryServer,
+  type Network,
+} from "../api/memoryServer";
+import type { FilePiece } from "../api/types";
 import { openArchive } from "../archive/archive";
 import { editImages } from "../archive/edit";
 import { readTroubles } from "../db/queueSummary";
 import { readBackup } from "../db/syncSettings";
 import { retryAll } from "./queue";
-import { PIECE_BYTES } from "./sendFiles";
+import { LARGEST_PIECE, SMALLEST_PIECE } from "./pieceSize";
 
 const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
@@ -144,16 +150,18 @@ test("an image with no file and one with no answer hold up no other", async () =
   expect((await device.image(ignored)).syncState).toBe("synced");
 });
 
+const pieceOf = ({ args }: Call) => args[2] as FilePiece;
+
 test("an upload that drops halfway goes on from there after a restart", async () => {
   const { server, device, archive } = await oneDevice();
-  const bytes = randomBytes(3.5 * PIECE_BYTES);
-  const offsetOf = (args: unknown[]) => (args[2] as { offset: number }).offset / PIECE_BYTES;
-  server.network = only("upload", ({ args }, deliver) =>
-    offsetOf(args) < 2 ? deliver() : never(),
+  const bytes = randomBytes(LARGEST_PIECE + SMALLEST_PIECE);
+  server.network = only("upload", (call, deliver) =>
+    pieceOf(call).offset === 0 ? deliver() : new Promise(() => {}),
   );
   const id = await addImage(archive, { bytes });
   await pass();
-  expect(device.status.uploads).toEqual({ [id]: 2 / 3.5 });
+  const received = server.state.images.get(id)!.original.length;
+  expect(device.status.uploads).toEqual({ [id]: received / bytes.length });
   expect((await device.image(id)).syncState).toBe("uploading");
 
   await device.stop();
@@ -162,12 +170,25 @@ test("an upload that drops halfway goes on from there after a restart", async ()
   const calls = watch(server);
   device.start();
   await pass();
-  expect(calls.filter(({ name }) => name === "upload").map(({ args }) => offsetOf(args))).toEqual([
-    2, 3,
-  ]);
+  const [first] = calls.filter(({ name }) => name === "upload").map(pieceOf);
+  expect(first).toMatchObject({ offset: received, length: SMALLEST_PIECE });
   expect([...server.state.images.keys()]).toEqual([id]);
   expect(hashOnServer(server, id)).toBe(hashOf(bytes));
   expect(device.status.uploads).toEqual({});
+});
+
+test("pieces follow the speed of the link", async () => {
+  const { server, archive } = await oneDevice();
+  const bytesPerMs = [100, 600, 10_000, 10_000, 10_000];
+  server.network = only("upload", async (call, deliver) => {
+    await new Promise((sent) => setTimeout(sent, pieceOf(call).length / bytesPerMs.shift()!));
+    return deliver();
+  });
+  const calls = watch(server);
+  await addImage(archive, { bytes: randomBytes(21_000_000) });
+  await pass(5 * MINUTE);
+  const [, ...later] = calls.filter(({ name }) => name === "upload").map(pieceOf);
+  expect(later.slice(0, 3).map(({ length }) => Math.round(length / 1e6))).toEqual([1, 3, 8]);
 });
 
 test("queued uploads outlive a move of the app's folder", async () => {

@@ -9,6 +9,7 @@ import {
   addUploadOps,
   ALL,
   among,
+  ofConcern,
   refreshSyncStates,
   removeIdleImageOps,
   removeIdleLabelOps,
@@ -28,9 +29,11 @@ export async function queueImages(
     await markDeleted(tx, ids);
     return addDeleteOps(tx, "image", ids);
   }
-  const changed = among(ids);
+  const concerned = await ofConcern(tx, ids);
+  if (concerned.length === 0) return;
+  const changed = among(concerned);
   if (kind === "update") {
-    await markBehind(tx, "image", ids);
+    await markBehind(tx, "image", concerned);
     await removeIdleImageOps(tx, changed);
   }
   await addRecordOps(tx, changed);

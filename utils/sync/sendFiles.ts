@@ -9,12 +9,13 @@ import { addRecordOps, among } from "../db/pendingOps";
 import { markLost, markThumbSettled, readImageCopy, setRemoteKey } from "../db/serverCopies";
 import { logError } from "../device/errorLog";
 import { fileSize } from "../device/files";
+import { nextPieceBytes, SMALLEST_PIECE } from "./pieceSize";
 import { CannotSend } from "./retry";
 
-/** The most that a dropped connection costs, and the most of a file that is in memory at once. */
-export const PIECE_BYTES = 1_000_000;
-
 type OnProgress = (fraction: number) => void;
+
+/** Carried from one file to the next, and back to the smallest after a failure. */
+let pieceBytes = SMALLEST_PIECE;
 
 async function sendThumb(db: Database, api: BackupApi, image: StoredImage): Promise<void> {
   const { id, thumbPath: path, originalPath } = image;
@@ -42,11 +43,12 @@ async function sendOriginal(
   if (size !== bytes) throw new CannotSend("The original has changed since it was archived.");
 
   let state: UploadState =
-    bytes > PIECE_BYTES ? await api.uploadState(id) : { received: 0, remoteKey: null };
+    bytes > SMALLEST_PIECE ? await api.uploadState(id) : { received: 0, remoteKey: null };
   while (state.remoteKey === null) {
     // A server that holds every byte but has no key was stopped while checking them.
     const offset = state.received < bytes ? state.received : 0;
-    const length = Math.min(PIECE_BYTES, bytes - offset);
+    const length = Math.min(pieceBytes, bytes - offset);
+    const startedAt = Date.now();
     onProgress(offset / bytes);
     state = await api.upload(
       id,
@@ -56,6 +58,7 @@ async function sendOriginal(
         onProgress: (fraction) => onProgress((offset + fraction * length) / bytes),
       },
     );
+    pieceBytes = nextPieceBytes(length, Date.now() - startedAt);
     const advanced = state.received > offset && state.received < bytes;
     if (state.remoteKey === null && !advanced) throw new Error("The server did not take the file.");
   }
@@ -78,6 +81,7 @@ export async function sendFiles(
       await db.write((tx) => setRemoteKey(tx, id, remoteKey));
     }
   } catch (error) {
+    pieceBytes = SMALLEST_PIECE;
     // The server has lost the record, or deleted it. Sending it again settles which.
     if (hasStatus(error, 404)) {
       await db.write(async (tx) => {

@@ -45,5 +45,6 @@ CREATE TABLE server_labels (
   name_keys TEXT NOT NULL DEFAULT '[]'
 ) WITHOUT ROWID;
 
+CREATE INDEX images_in_labs ON images (id) WHERE lab_id IS NOT NULL;
 CREATE INDEX images_without_thumb ON images (seq) WHERE thumb_state IN ('remote', 'undecodable');
 `;
