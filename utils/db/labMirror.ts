@@ -1,4 +1,5 @@
 // Writes a lab's feed into the mirror, a page and its cursor in one transaction.
+// `+lab_id` keeps SQLite from walking a whole lab where it can look up a few ids.
 import type { LabImage } from "../../contract/images";
 import type { Comment, Feed } from "../../contract/labs";
 import type { Reader, Transaction } from "./database";
@@ -28,7 +29,6 @@ async function notYetIn<Item extends { id: string }>(
   items: Item[],
 ): Promise<Item[]> {
   const ids = listOf(items.map(({ id }) => id));
-  // The plus keeps SQLite from walking the whole lab instead of looking up the ids.
   const query = sql`SELECT id AS value FROM ${raw(table)} WHERE id IN ${ids} AND +lab_id = ${labId}`;
   const held = new Set(await readValues<string>(db, query));
   return items.filter(({ id }) => !held.has(id));
@@ -39,7 +39,7 @@ async function removeGone(tx: Transaction, labId: string, page: Feed): Promise<v
     page.restarted ? raw("TRUE") : sql`${raw(column)} IN ${listOf(ids)}`;
   const { removedImageIds, removedCommentIds } = page;
   const { changes } = await tx.run(
-    ...sql`DELETE FROM lab_images WHERE lab_id = ${labId} AND ${among("id", removedImageIds)}`,
+    ...sql`DELETE FROM lab_images WHERE +lab_id = ${labId} AND ${among("id", removedImageIds)}`,
   );
   if (changes > 0) tx.touch("files");
   await tx.run(
@@ -78,7 +78,8 @@ export async function applyFeed(
       SELECT value ->> 'id', ${labId}, value ->> 'imageId', value ->> 'createdAt', value
       FROM json_each(${JSON.stringify(page.comments)})`,
   );
-  tx.touch("labs", "comments");
+  // Pages come oldest first. Showing each would draw, and fetch thumbnails for, the whole history.
+  if (!page.more) tx.touch("labs", "comments");
   return arrivals;
 }
 
