@@ -30,9 +30,9 @@ export function Navigation(): ReactNode {
       documentTitle={{ formatter: () => "Microscope Photo Organizer" }}
     >
       <Stack.Navigator
-        detachInactiveScreens={DETACH_COVERED}
         screenOptions={({ navigation, route }) => ({
           ...HEADER,
+          detachPreviousScreen: DETACH_COVERED,
           cardStyle: [{ flex: 1 }, coveredStyle(route.key, navigation.getState())],
           headerLeft: () => (
             <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />

@@ -14,7 +14,7 @@ import { ArchiveScreen } from "../views/archive/ArchiveScreen";
 import { CaptureScreen } from "../views/capture/CaptureScreen";
 import { LabsScreen } from "../views/labs/LabsScreen";
 import { SettingsScreen } from "../views/settings/SettingsScreen";
-import { coveredStyle, DETACH_COVERED } from "./coveredStyle";
+import { coveredStyle } from "./coveredStyle";
 import { HEADER } from "./navigationTheme";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -48,7 +48,6 @@ export function Tabs(): ReactNode {
 
   return (
     <Tab.Navigator
-      detachInactiveScreens={DETACH_COVERED}
       initialRouteName="Archive"
       backBehavior="initialRoute"
       screenOptions={({ route, navigation }) => ({

@@ -4,7 +4,7 @@ import { Platform, type ViewStyle } from "react-native";
 /** Out of the keyboard's reach, yet still laid out, so that it keeps its scroll position. */
 const COVERED = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 
-/** For the navigators' `detachInactiveScreens`. In a browser, detaching loses the layout. */
+/** In a browser a detached screen loses its layout, and with it a list's place. */
 export const DETACH_COVERED = COVERED === undefined;
 
 /** Phones hide the screens behind the present one by themselves. Browsers need telling. */
