@@ -89,6 +89,7 @@ export function createMemberFiles(
       .where("memberFile", "is", null)
       .orderBy("seq")
       .execute();
+    if (unsettled.length > 0) await runningTool();
     for (const { id } of unsettled) {
       if (stopping.aborted) return;
       const image = await findImage(store.db, id);

@@ -1,4 +1,5 @@
 import ExifReader from "exifreader";
+import { ExifTool } from "exiftool-vendored";
 import fs from "node:fs";
 import sharp from "sharp";
 import { drawSlide } from "../../test/pictures";
@@ -112,6 +113,15 @@ test.each([
   ["bytes that are no picture", async () => Buffer.from("<html>51.508972</html>")],
 ])("with %s, members get no original", async (_name, draw) => {
   expect(await share(await draw())).toMatchObject({ status: 403, memberFile: { kind: "none" } });
+});
+
+test("while ExifTool can't run members get no original, and afterwards they do", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(ExifTool.prototype, "version").mockRejectedValue(new Error("Perl must be installed"));
+  const { id, status, memberFile } = await share(await located().jpeg().toBuffer());
+  expect([status, memberFile.kind]).toEqual([500, "none"]);
+  jest.restoreAllMocks();
+  expectNoPosition(await lab.viewer.ok(`GET /images/${id}/original`));
 });
 
 test("an image that is moved into a lab later is settled without being asked for", async () => {

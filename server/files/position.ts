@@ -4,7 +4,7 @@ import type { ExifTool } from "exiftool-vendored";
 import { createReadStream } from "node:fs";
 
 const POSITION_TAG =
-  /latitude|longitude|^GPS(Position|Coordinates|AreaInformation)|^(Sub-?)?Location|City\d?$|^ModelT(iePoint|ransform)/i;
+  /[Ll]atitude|[Ll]ongitude|^GPS(Position|Coordinates|Area)|^Location|^Sub-?location|City\d?$|^ModelT(iePoint|ransform)/;
 
 const POSITION_BYTES = new RegExp(
   [

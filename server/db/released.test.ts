@@ -1,0 +1,66 @@
+// Data folders as past releases wrote them. Every later release must open them.
+import Database from "better-sqlite3";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { createClient, emailOf, PASSWORD, sha256 } from "../../test/server/client";
+import { startServer } from "../start";
+
+let env;
+beforeEach(() => {
+  env = { PORT: "0", DATA_DIR: fs.mkdtempSync(path.join(os.tmpdir(), "microscope-server-")) };
+  fs.cpSync("test/released/server-1.0.0", env.DATA_DIR, { recursive: true });
+});
+afterEach(() => fs.rmSync(env.DATA_DIR, { recursive: true }));
+
+async function signIn(url, name) {
+  const { token } = await createClient(url).ok("POST /auth/login", {
+    email: emailOf(name),
+    password: PASSWORD,
+  });
+  return createClient(url, token);
+}
+
+test("the data of 1.0.0 opens with its accounts, archive, lab and unfinished upload", async () => {
+  const server = await startServer(env);
+  try {
+    const [teacher, pupil] = [
+      await signIn(server.url, "Teacher"),
+      await signIn(server.url, "Pupil A"),
+    ];
+    const { labels, images } = await pupil.ok("GET /changes");
+    expect(labels.map(({ name }) => name)).toEqual(["Botany", "onion", "Week 1"]);
+    expect(images).toMatchObject([
+      { title: "Onion", magnification: 400, capturedAt: "2027-01-06T14:03:22.123+01:00" },
+      { deletedAt: expect.any(String) },
+      { title: "Half sent", remoteKey: null },
+    ]);
+    const [onion, , halfSent] = images;
+    expect(sha256(await pupil.ok(`GET /images/${onion.id}/original`))).toBe(onion.sha256);
+    const finished = await pupil.ok(
+      `PUT /images/${halfSent.id}/original?offset=12`,
+      Buffer.from("second half"),
+    );
+    expect(finished.remoteKey).not.toBeNull();
+
+    const feed = await teacher.ok(`GET /labs/${onion.labId}/feed`);
+    expect(feed).toMatchObject({
+      images: [
+        { authorName: "Pupil A", categoryName: "Botany", tagNames: ["onion"], hasThumb: true },
+      ],
+      comments: [{ authorName: "Teacher", body: "Sharp" }],
+    });
+    expect(sha256(await teacher.ok(`GET /images/${onion.id}/original`))).toBe(
+      feed.images[0].memberFile.sha256,
+    );
+  } finally {
+    await server.close();
+  }
+});
+
+test("data from a newer release is refused", async () => {
+  new Database(`${env.DATA_DIR}/records.sqlite`)
+    .exec("insert into migrations select max(version) + 1 from migrations")
+    .close();
+  await expect(startServer(env)).rejects.toThrow("written by a newer release");
+});
