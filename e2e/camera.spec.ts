@@ -1,0 +1,118 @@
+import { pressShutter, saveDetails, takeShot } from "./support/capture";
+import { expect, test } from "./support/fixtures";
+import { button, expectAccessible, openTab, startWithoutAccount, text } from "./support/screen";
+import { addPhoneFeatures, watchCameras } from "./support/webcam";
+
+test("a chosen camera runs unmirrored at full size, rests off screen and is remembered", async ({
+  openDevice,
+}) => {
+  const args = ["--use-fake-device-for-media-stream=device-count=2"];
+  const { page } = await openDevice({ camera: "none", args });
+  await startWithoutAccount(page);
+  const running = await watchCameras(page);
+  await pressShutter(page);
+  await expect(text(page, "In your archive at 3840 × 2160")).toBeVisible();
+  await expect(page.locator("video")).toHaveCSS("transform", "none");
+  await saveDetails(page);
+
+  await button(page, "Lens: fake_device_0").click();
+  await page.getByRole("radio", { name: "fake_device_1" }).click();
+  await expect(button(page, "Lens: fake_device_1")).toBeVisible();
+  await openTab(page, "Archive");
+  await expect.poll(running).toEqual([]);
+
+  await page.reload();
+  await openTab(page, "Capture");
+  await expect(button(page, "Shutter")).toBeEnabled();
+  expect(await running()).toEqual(["fake_device_1"]);
+  await expect(page.getByRole("slider")).toHaveCount(0);
+});
+
+test("zoom, exposure and the lock reach the camera and outlast each save", async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+  await startWithoutAccount(page);
+  const tuned = await addPhoneFeatures(page);
+  await openTab(page, "Capture");
+  await page.getByRole("slider", { name: "Zoom" }).fill("2.5");
+  await page.getByRole("slider", { name: "Exposure" }).press("ArrowLeft");
+  await page.getByTestId("viewfinder").click({ position: { x: 97.5, y: 60 } });
+  await expect(text(page, "Focus locked")).toBeVisible();
+  await expectAccessible(page);
+
+  await takeShot(page);
+  await takeShot(page);
+  await pressShutter(page);
+  await expect(text(page, "In your archive at 1500 × 2000")).toBeVisible();
+  await saveDetails(page);
+  expect(await tuned()).toMatchObject({
+    zoom: 2.5,
+    exposureCompensation: -0.5,
+    pointsOfInterest: [{ x: expect.closeTo(0.25), y: expect.closeTo(0.205) }],
+    ...{ focusMode: "manual", exposureMode: "manual", whiteBalanceMode: "manual" },
+  });
+
+  await button(page, "Focus locked, release").click();
+  await expect.poll(tuned).toMatchObject({ focusMode: "continuous" });
+});
+
+test("the whole frame shows in any window, under a guide that stays where it is put", async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+  await startWithoutAccount(page);
+  await openTab(page, "Capture");
+  const box = async (id: string) => (await page.getByTestId(id).boundingBox())!;
+  async function drag(id: string, dx: number, dy: number) {
+    const { x, y, width, height } = await box(id);
+    await page.mouse.move(x + width / 2, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 20 });
+    await page.mouse.up();
+  }
+
+  const before = await box("guide");
+  await drag("guide-handle", -40, -30);
+  const smaller = await box("guide");
+  expect(smaller.width).toBeLessThan(before.width - 60);
+  await drag("guide", -60, 0);
+  const moved = await box("guide");
+  expect(moved.x).toBeLessThan(smaller.x - 40);
+  await page.getByRole("switch", { name: "Grid" }).click();
+  await page.reload();
+  await openTab(page, "Capture");
+  expect(await box("guide")).toEqual(moved);
+  await expect(page.getByTestId("grid")).toBeVisible();
+
+  for (const viewport of [
+    { width: 360, height: 640 },
+    { width: 1280, height: 720 },
+  ]) {
+    await page.setViewportSize(viewport);
+    await expect(page.locator("video")).toBeInViewport({ ratio: 0.99 });
+    await expect(button(page, "Shutter")).toBeInViewport({ ratio: 1 });
+    const { width, height } = (await page.locator("video").boundingBox())!;
+    expect(width / height).toBeCloseTo(4 / 3);
+  }
+  await pressShutter(page);
+  await expect(text(page, "In your archive at 1200 × 900")).toBeVisible();
+  await saveDetails(page, "Save & view");
+  await expect(button(page, "Share original")).toBeVisible();
+});
+
+test("a refused camera is explained, and starts once it is allowed", async ({ openDevice }) => {
+  const { page } = await openDevice({ permissions: [] });
+  await startWithoutAccount(page);
+  await openTab(page, "Capture");
+  await expect(text(page, "Camera access is off")).toBeVisible();
+  await expect(button(page, "Shutter")).toBeDisabled();
+  await expect(button(page, "Import from photos")).toBeEnabled();
+  await button(page, "Open settings").click();
+  await expect(text(page, /set Camera to Allow/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.context().grantPermissions(["camera"]);
+  await button(page, "Try again").click();
+  await expect(button(page, "Shutter")).toBeEnabled();
+});

@@ -1,0 +1,151 @@
+import fs from "node:fs";
+import type { Page } from "@playwright/test";
+import sharp from "sharp";
+import { drawSlide } from "../test/pictures";
+import { hasSamples, samplePath } from "../test/samples";
+import { fillDetails, importFiles, pressShutter, saveDetails, takeShot } from "./support/capture";
+import { openImage, recordedHash, shareOriginal } from "./support/detail";
+import { expect, test } from "./support/fixtures";
+import {
+  answer,
+  button,
+  expectAccessible,
+  field,
+  openTab,
+  startWithoutAccount,
+  text,
+  tiles,
+} from "./support/screen";
+import { holdPhotos, watchCameras } from "./support/webcam";
+
+async function expectFound(page: Page, words: string, count: number) {
+  await openTab(page, "Archive");
+  await page.getByLabel("Search", { exact: true }).fill(words);
+  await expect(tiles(page)).toHaveCount(count);
+}
+
+test("a real eyepiece photo is kept at full size, under the hash of what is shared", async ({
+  openDevice,
+}) => {
+  test.skip(!hasSamples, "Needs SAMPLES_DIR");
+  const camera = fs.readFileSync(samplePath("onion-eyepiece-centred.jpg"));
+  const device = await openDevice({ camera });
+  await startWithoutAccount(device.page);
+  await takeShot(device.page, { tags: ["onion"] });
+
+  const page = await device.restart();
+  await expectFound(page, "onion", 1);
+  await openImage(page);
+  const { bytes, sha256 } = await shareOriginal(page);
+  expect(sha256).toBe(await recordedHash(page));
+  expect(await sharp(bytes).metadata()).toMatchObject({ format: "png", width: 4080, height: 3072 });
+
+  // A mirrored or turned copy would differ by far more than the camera's colour conversion does.
+  const grey = (file: Buffer) => sharp(file).resize(32, 24).greyscale().raw().toBuffer();
+  const [seen, kept] = [await grey(camera), await grey(bytes)];
+  expect(Math.max(...seen.map((value, i) => Math.abs(value - kept[i])))).toBeLessThan(32);
+});
+
+test("a slow shot keeps the time of its press, though the user changes tab at once", async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice({ timezoneId: "Asia/Singapore" });
+  await startWithoutAccount(page);
+  const running = await watchCameras(page);
+  const deliver = await holdPhotos(page);
+  await openTab(page, "Capture");
+  await page.clock.setFixedTime("2027-03-01T10:00:00Z");
+  await button(page, "Shutter").click();
+  await openTab(page, "Archive");
+  await page.clock.setFixedTime("2027-03-01T10:00:02Z");
+  await deliver();
+
+  await expect(tiles(page)).toHaveCount(1);
+  await expect.poll(running).toEqual([]);
+  await tiles(page).click();
+  await expect(text(page, /1 Mar 2027, 18:00:00 \+08:00/)).toBeVisible();
+});
+
+test("details are read as typed and carry over, and a shot outlives its sheet", async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ viewport: { width: 360, height: 640 } });
+  let { page } = device;
+  await startWithoutAccount(page);
+  await pressShutter(page);
+  await fillDetails(page, {
+    specimen: "Allium",
+    magnification: "high",
+    tags: ["#Onion"],
+    category: "Botany",
+  });
+  await field(page, "Tags").fill("onion, root tip");
+  await button(page, "Save").click();
+  await expect(text(page, /^Magnification must be a whole number/)).toBeVisible();
+  await expectAccessible(page);
+  await field(page, "Magnification").fill("1,000x");
+  await saveDetails(page);
+
+  await pressShutter(page);
+  await expect(page.getByRole("checkbox", { name: "1000x" })).toBeChecked();
+  await expect(button(page, /^Remove /)).toHaveText([/^onion/, /^root tip/]);
+  await expect(button(page, "Category: Botany")).toBeVisible();
+  await saveDetails(page);
+
+  await pressShutter(page);
+  page = await device.restart();
+  await expectFound(page, "", 3);
+  await expectFound(page, "allium root", 2);
+});
+
+test("a double press gives two shots, each with its own sheet", async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await startWithoutAccount(page);
+  const deliver = await holdPhotos(page);
+  await openTab(page, "Capture");
+  await button(page, "Shutter").dblclick();
+  await deliver();
+
+  await expect(text(page, "New shot, 1 more to come")).toBeVisible();
+  await field(page, "Title").fill("Blurred");
+  await button(page, "Discard").click();
+  await answer(page, "Discard");
+  await expect(text(page, "New shot")).toBeVisible();
+  await expect(field(page, "Title")).toBeEmpty();
+
+  await field(page, "Tags").fill("sharp");
+  await field(page, "Tags").press("Enter");
+  await expect(field(page, "Tags")).toBeFocused();
+  await page.keyboard.press("Escape");
+  await answer(page, "Keep editing");
+  await saveDetails(page);
+  await expectFound(page, "", 1);
+  await expectFound(page, "sharp", 1);
+});
+
+test("without a camera, pictures can still be imported and labelled together", async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice({ camera: "none" });
+  await startWithoutAccount(page);
+  await openTab(page, "Capture");
+  await expect(text(page, "No camera found")).toBeVisible();
+
+  const jpeg = await drawSlide({ seed: 1 }).jpeg().toBuffer();
+  const tiff = await drawSlide({ seed: 2 }).tiff({ compression: "lzw" }).toBuffer();
+  const files = { "a.jpg": jpeg, "again.jpg": jpeg, "b.tif": tiff, "empty.jpg": Buffer.alloc(0) };
+  await importFiles(
+    page,
+    Object.entries(files).map(([name, buffer]) => ({ name, mimeType: "image/jpeg", buffer })),
+  );
+  for (const words of ["Imported 2 images", "1 already in your archive", "empty.jpg"]) {
+    await expect(text(page, words)).toBeVisible();
+  }
+  await expectAccessible(page);
+
+  await button(page, "Add details").click();
+  await fillDetails(page, { tags: ["pond"] });
+  await saveDetails(page, "Save & view");
+  await expect(tiles(page)).toHaveCount(2);
+  await expectFound(page, "pond", 2);
+});

@@ -1,0 +1,188 @@
+import fs from "node:fs";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
+import {
+  archived,
+  choose,
+  cameraReady,
+  gate,
+  goTo,
+  openCapture,
+  save,
+  sheetClosed,
+  shoot,
+  shutter,
+  type,
+} from "../../test/captureSteps";
+import { hashOf, storedPath } from "../../test/intake";
+import { launchApp, press } from "../../test/launchApp";
+import { phone, resetPhone } from "../../test/phoneCamera";
+import { drawSlide } from "../../test/pictures";
+import { disk } from "../../test/standins/expo-file-system";
+import { timerSeconds } from "./viewfinder/preferences";
+
+const photo = (seed: number, width = 300, height = 400) =>
+  drawSlide({ seed, width, height }).jpeg().toBuffer();
+
+/** Presses the shutter, and gives the earliest and latest time that the press can have had. */
+function timedPress() {
+  const from = Date.now();
+  fireEvent.press(shutter());
+  return { from, to: Date.now() };
+}
+
+function expectWithin(capturedAt: string, { from, to }: { from: number; to: number }) {
+  expect(Date.parse(capturedAt)).toBeGreaterThanOrEqual(from);
+  expect(Date.parse(capturedAt)).toBeLessThanOrEqual(to);
+}
+
+beforeEach(() => {
+  resetPhone();
+  timerSeconds.set(0);
+  disk.free = 64e9;
+  jest.mocked(impactAsync).mockClear();
+});
+afterEach(() => jest.useRealTimers());
+
+test("a shot is archived as the camera's own bytes and size before its sheet opens", async () => {
+  const square = await photo(1, 3024, 3024);
+  phone.expose = async () => square;
+  await openCapture();
+  await shoot();
+
+  const [image, ...others] = await archived();
+  expect(others).toEqual([]);
+  expect(image).toMatchObject({ width: 3024, height: 3024, timeSource: "shutter" });
+  expect(hashOf(fs.readFileSync(storedPath(image.originalPath!)))).toBe(hashOf(square));
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test("a slow shot keeps the time of its press, though the user changes tab at once", async () => {
+  const exposure = gate();
+  phone.expose = () => exposure.opened.then(() => photo(1));
+  await openCapture();
+  await cameraReady();
+  const pressed = timedPress();
+  await goTo("Archive");
+  await waitFor(() => expect(Date.now()).toBeGreaterThan(pressed.to + 200));
+  await exposure.open();
+
+  await waitFor(() => expect(phone.running).toBe(false));
+  const images = await archived();
+  expect(images).toHaveLength(1);
+  expectWithin(images[0].capturedAt, pressed);
+  await goTo("Capture");
+  await cameraReady();
+  expect(screen.queryByLabelText("Title")).toBeNull();
+});
+
+test("ending the app with the sheet open leaves the shot in the archive, once", async () => {
+  const archiveId = await openCapture();
+  await cameraReady();
+  const pressed = timedPress();
+  await screen.findByLabelText("Title");
+  screen.unmount();
+
+  await launchApp(archiveId);
+  const images = await archived();
+  expect(images).toHaveLength(1);
+  expectWithin(images[0].capturedAt, pressed);
+});
+
+test("a double press gives two shots and two sheets in order, even if the second lands first", async () => {
+  const [first, second] = [await photo(1), await photo(2)];
+  const slow = gate();
+  const deliveries = [slow.opened.then(() => first), Promise.resolve(second)];
+  phone.expose = () => deliveries.shift()!;
+  await openCapture();
+  await cameraReady();
+  timedPress();
+  timedPress();
+  await waitFor(async () => expect(await archived()).toHaveLength(1));
+  await slow.open();
+
+  await screen.findByText("New shot, 1 more to come");
+  await type("Title", "First");
+  await choose("Save");
+  await screen.findByText("New shot");
+  await type("Title", "Second");
+  await save();
+  const titles = Object.fromEntries((await archived()).map((image) => [image.sha256, image.title]));
+  expect(titles).toEqual({ [hashOf(first)]: "First", [hashOf(second)]: "Second" });
+});
+
+test("a shot that fails says why, and the next one works", async () => {
+  const { expose } = phone;
+  phone.expose = () => Promise.reject(new Error("The sensor is too warm"));
+  await openCapture();
+  await cameraReady();
+  fireEvent.press(shutter());
+  await screen.findByText(/The sensor is too warm/);
+
+  phone.expose = expose;
+  await shoot();
+  await choose("Close");
+  await sheetClosed();
+  expect(await archived()).toHaveLength(1);
+});
+
+describe("the self-timer", () => {
+  const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+  async function startTimer() {
+    await openCapture();
+    await cameraReady();
+    await press("Self-timer: off");
+    jest.useFakeTimers({ doNotFake: ["setTimeout", "clearTimeout", "setImmediate", "nextTick"] });
+    return timedPress();
+  }
+
+  test("stamps the shot when it fires, and does not shake the phone then", async () => {
+    const { from } = await startTimer();
+    await wait(1000);
+    await wait(1000);
+    expect(screen.getByRole("timer")).toHaveTextContent("1");
+    expect(phone.shots).toEqual([]);
+    await wait(1000);
+    jest.useRealTimers();
+
+    await screen.findByLabelText("Title");
+    expect((await archived()).map((image) => Date.parse(image.capturedAt))).toEqual([from + 3000]);
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ["a second press", () => screen.getByLabelText("Stop countdown")],
+    ["leaving the screen", () => screen.getAllByLabelText("Archive").at(-1)!],
+  ])("is stopped by %s", async (_, control) => {
+    await startTimer();
+    await wait(1000);
+    fireEvent.press(control());
+    for (let second = 0; second < 3; second++) await wait(1000);
+    expect(screen.queryByLabelText("Stop countdown", { includeHiddenElements: true })).toBeNull();
+    expect(phone.shots).toEqual([]);
+  });
+});
+
+test("low space warns, and almost none blocks capture and import until some is freed", async () => {
+  disk.free = 120e6;
+  await openCapture();
+  await screen.findByText("Storage is low: 120 MB left.");
+  await shoot();
+  await save();
+
+  disk.free = 49e6;
+  await goTo("Archive");
+  await goTo("Capture");
+  await screen.findByText(/^Storage is full: 49 MB left/);
+  await screen.findByText("Lock focus");
+  for (const name of ["Shutter", "Import from photos", "Import from files"]) {
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  }
+
+  disk.free = 1e9;
+  await goTo("Archive");
+  await goTo("Capture");
+  await cameraReady();
+  expect(screen.queryByText(/^Storage is/)).toBeNull();
+});
