@@ -8,9 +8,9 @@ import { Chip } from "../Chip";
 import { Field } from "../Field";
 import { LabelPicker } from "../LabelPicker";
 
-/** Its value is a category's id, or null. */
-export function CategoryField({ name = "categoryId" }: { name?: string }): ReactNode {
-  const [{ value }, , { setValue }] = useField<string | null>(name);
+/** The form's `categoryId`, which is a category's id, or null. */
+export function CategoryField(): ReactNode {
+  const [{ value }, , { setValue }] = useField<string | null>("categoryId");
   const [picking, setPicking] = useState(false);
   // One that was just created is not in the list yet.
   const [justPicked, setJustPicked] = useState<NamedLabel | null>(null);
@@ -31,7 +31,6 @@ export function CategoryField({ name = "categoryId" }: { name?: string }): React
           label={label}
           aria-label={`Category: ${label}`}
           tone={category ? "peach" : "grey"}
-          icon="folder-outline"
           endIcon="chevron-down"
           onPress={() => setPicking(true)}
         />

@@ -8,9 +8,10 @@ import { Input } from "../Input";
 
 const USUAL = [40, 100, 400, 1000];
 
-/** Its value is the text as typed. */
-export function MagnificationField({ name = "magnification" }: { name?: string }): ReactNode {
-  const [{ value }, { touched, error }, { setValue, setTouched }] = useField<string>(name);
+/** The form's `magnification`, which is the text as typed. */
+export function MagnificationField(): ReactNode {
+  const [{ value }, { touched, error }, { setValue, setTouched }] =
+    useField<string>("magnification");
   const current = parseMagnification(value);
   const shown = touched ? error : undefined;
   return (

@@ -2,27 +2,27 @@ import { useField } from "formik";
 import { useMemo, type ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 import { tagsError, tagsOf, type TagsValue } from "../../utils/archive/detailsForm";
+import { labelsMatching } from "../../utils/archive/labels";
 import { parseTags } from "../../utils/archive/typed";
-import { searchText } from "../../utils/db/textKeys";
 import { useLabelsQuery } from "../../utils/store/labels";
 import { Chip } from "../Chip";
 import { Field } from "../Field";
 import { Input } from "../Input";
 import { Suggestions } from "./Suggestions";
 
-/** Its value is a TagsValue. Read it with `tagsOf`, which counts what is still in the box. */
-export function TagsField({ name = "tags" }: { name?: string }): ReactNode {
-  const [{ value }, , { setValue }] = useField<TagsValue>(name);
+/** The form's `tags`, which is a TagsValue. */
+export function TagsField(): ReactNode {
+  const [{ value }, , { setValue }] = useField<TagsValue>("tags");
   const { entered, typed } = value;
   const error = tagsError(typed);
   const { data: known } = useLabelsQuery("tag");
   const mostUsed = useMemo(() => [...(known ?? [])].sort((a, b) => b.count - a.count), [known]);
 
   const finished = parseTags(typed);
-  const unfinished = searchText(finished.pop() ?? "");
-  const suggested = mostUsed
+  const unfinished = finished.pop() ?? "";
+  const suggested = labelsMatching(mostUsed, unfinished)
     .map((tag) => tag.name)
-    .filter((tag) => !entered.includes(tag) && searchText(tag).includes(unfinished));
+    .filter((tag) => !entered.includes(tag));
 
   function enter(text: string): void {
     const next = { entered, typed: text };

@@ -45,7 +45,7 @@ export function tagsError(typed: string): string | undefined {
 }
 
 // Formik hands blank text to a schema as undefined.
-export const tagsSchema = yup.object({ typed: yup.string() }).test(({ typed = "" }, context) => {
+const tagsSchema = yup.object({ typed: yup.string() }).test(({ typed = "" }, context) => {
   const message = tagsError(typed);
   return message === undefined || context.createError({ message });
 });

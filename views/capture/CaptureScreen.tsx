@@ -58,7 +58,6 @@ export function CaptureScreen(): ReactNode {
             onImport={importer.start}
             messages={
               <YStack
-                position="relative"
                 flex={1}
                 width="100%"
                 maxWidth={COLUMN_WIDTH}

@@ -13,7 +13,7 @@ const Card = styled(YStack, {
   flexShrink: 1,
   padding: "$4",
   gap: "$3",
-  borderRadius: "$card",
+  borderRadius: "$panel",
   borderWidth: 1,
   borderColor: "$line",
   backgroundColor: "$card",

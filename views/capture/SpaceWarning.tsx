@@ -19,7 +19,7 @@ export function SpaceWarning({ level, freeBytes }: Space): ReactNode {
       paddingVertical="$2"
       gap="$2"
       alignItems="center"
-      borderRadius="$card"
+      borderRadius="$panel"
       backgroundColor={`$${tone}Fill`}
     >
       <Icon name="warning-outline" color={`${tone}Text`} />

@@ -21,7 +21,7 @@ export function useShots(onArchived: (imageId: string) => void): Shots {
   function take(camera: LiveCamera): void {
     const archived = archiveShot(archive, readClock(), camera.takePhoto).catch((error: unknown) => {
       logError("Taking a shot", error);
-      showNotice({ text: messageOf(error), failure: true });
+      showNotice({ text: messageOf(error), failure: true, atTop: true });
     });
     setUnderWay((count) => count + 1);
     earlier.current = Promise.all([archived, earlier.current]).then(([imageId]) => {

@@ -9,7 +9,7 @@ export function AllowCamera({ onRetry }: AllowCameraProps): ReactNode {
   const [explained, setExplained] = useState(false);
   if (!explained) return <Button label="Open settings" onPress={() => setExplained(true)} />;
   return (
-    <YStack role="status" padding="$4" gap="$2" borderRadius="$card" backgroundColor="$card">
+    <YStack role="status" padding="$4" gap="$2" borderRadius="$panel" backgroundColor="$card">
       <Text kind="small">1. Select the icon at the start of the address bar.</Text>
       <Text kind="small">2. In the site settings, set Camera to Allow.</Text>
       <Button label="Try again" onPress={onRetry} />

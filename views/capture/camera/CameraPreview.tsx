@@ -1,19 +1,14 @@
 // The phone's camera. VisionCamera hands over the camera's own file, which expo-camera does not.
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
 import {
-  Camera,
-  CommonResolutions,
   useCameraDevices,
   useCameraPermission,
-  usePhotoOutput,
   type CameraDevice,
-  type CameraRef,
 } from "react-native-vision-camera";
-import { logError, messageOf } from "../../../utils/device/errorLog";
-import { phoneCamera } from "./phoneCamera";
+import { logError } from "../../../utils/device/errorLog";
 import { phoneLenses } from "./phoneLenses";
-import { CAMERA_BUSY, STARTING, type CameraPreviewProps, type CameraState } from "./types";
+import { PhoneSession } from "./PhoneSession";
+import type { CameraPreviewProps } from "./types";
 
 const NO_DEVICES: CameraDevice[] = [];
 
@@ -37,7 +32,7 @@ export function CameraPreview(props: CameraPreviewProps): ReactNode {
   }, [device, access, onState]);
 
   if (!device || access !== "granted") return null;
-  return <Session key={device.id} first={device} active={active} onState={onState} />;
+  return <PhoneSession key={device.id} first={device} active={active} onState={onState} />;
 }
 
 /** Asks once. Android lets an app ask again after a refusal, which would otherwise never end. */
@@ -56,62 +51,4 @@ function useAccess(wanted: boolean): "starting" | "granted" | "denied" {
 
   if (hasPermission) return "granted";
   return canRequestPermission && !answered ? "starting" : "denied";
-}
-
-interface SessionProps extends Pick<CameraPreviewProps, "active" | "onState"> {
-  first: CameraDevice;
-}
-
-function Session({ first, active, onState }: SessionProps): ReactNode {
-  // Plugging in a camera replaces every device object, and a new one would restart this camera.
-  const [device] = useState(first);
-  const view = useRef<CameraRef>(null);
-  const [running, setRunning] = useState(false);
-  const [trouble, setTrouble] = useState<CameraState | null>(null);
-  const { width, height } = useWindowDimensions();
-  const landscape = width > height;
-  const photos = usePhotoOutput({
-    targetResolution: CommonResolutions.HIGHEST_4_3,
-    containerFormat: "jpeg",
-    quality: 1,
-    qualityPrioritization: "quality",
-  });
-
-  useEffect(() => {
-    const { current } = view;
-    if (!active) onState(STARTING);
-    else if (trouble) onState(trouble);
-    else if (!running || !current?.controller) onState(STARTING);
-    else {
-      const camera = phoneCamera(current, current.controller, photos, landscape);
-      onState({ status: "live", camera });
-    }
-  }, [active, trouble, running, photos, landscape, onState]);
-
-  return (
-    <Camera
-      ref={view}
-      style={StyleSheet.absoluteFill}
-      device={device}
-      isActive={active}
-      outputs={[photos]}
-      // Otherwise the preview's size counts for more than the photo's when a format is chosen.
-      constraints={[{ resolutionBias: photos }]}
-      // The phone lies flat on the eyepiece, where gravity says nothing about which way is up.
-      orientationSource="interface"
-      mirrorMode="off"
-      resizeMode="contain"
-      onStarted={() => {
-        setTrouble(null);
-        setRunning(true);
-      }}
-      onStopped={() => setRunning(false)}
-      onInterruptionStarted={() => setTrouble(CAMERA_BUSY)}
-      onInterruptionEnded={() => setTrouble(null)}
-      onError={(error) => {
-        logError("Running the camera", error);
-        setTrouble({ status: "failed", reason: messageOf(error) });
-      }}
-    />
-  );
 }

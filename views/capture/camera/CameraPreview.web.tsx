@@ -50,7 +50,16 @@ export function CameraPreview(props: CameraPreviewProps): ReactNode {
         return STARTING;
       }
       track.addEventListener("ended", () => onState(UNPLUGGED), { signal });
-      return { status: "live", camera: await browserCamera(video, track) };
+      const camera = await browserCamera(video, track);
+      const live = (): CameraState => {
+        const aspect = video.videoWidth / video.videoHeight;
+        return { status: "live", camera: { ...camera, aspect } };
+      };
+      // A phone's browser turns the frame with the phone.
+      video.addEventListener("resize", () => track?.readyState === "live" && onState(live()), {
+        signal,
+      });
+      return live();
     }
 
     navigator.mediaDevices.addEventListener("devicechange", listLenses, { signal });

@@ -1,6 +1,7 @@
 // A browser's video track as a LiveCamera.
 import { logError } from "../../../utils/device/errorLog";
 import { incomingFile } from "../../../utils/device/incoming.web";
+import { clamp } from "../viewfinder/geometry";
 import type { Adjustment, FocusLock, LiveCamera } from "./types";
 
 const MODES = ["focusMode", "exposureMode", "whiteBalanceMode"] as const;
@@ -17,7 +18,7 @@ const METERING_MS = 700;
 export async function browserCamera(
   video: HTMLVideoElement,
   track: MediaStreamTrack,
-): Promise<LiveCamera> {
+): Promise<Omit<LiveCamera, "aspect">> {
   const can: Capabilities = track.getCapabilities();
   // expo-camera replaces the track's constraints in the frame after the video has loaded.
   await framesUntil(video, () => true);
@@ -31,7 +32,6 @@ export async function browserCamera(
 
   const stillSize = await largerStill(video, track);
   return {
-    aspect: video.videoWidth / video.videoHeight,
     zoom: adjustment(track, "zoom", can.zoom?.min),
     exposure: adjustment(track, "exposureCompensation", 0),
     lock: focusLock(track, can),
@@ -85,7 +85,7 @@ function adjustment(track: MediaStreamTrack, name: Ranged, rest = 0): Adjustment
     min,
     max,
     step: range.step || (max - min) / 100,
-    neutral: Math.min(Math.max(rest, min), max),
+    neutral: clamp(rest, range),
     set: (value) => tune(track, { [name]: value }),
   };
 }

@@ -134,7 +134,7 @@ export function QuickSheet(props: Props): ReactNode {
             paddingRight="$1"
             gap="$2"
             alignItems="center"
-            borderRadius="$field"
+            borderRadius="$control"
             backgroundColor="$peachFill"
           >
             <Icon name="repeat" color="peachText" />
@@ -145,13 +145,10 @@ export function QuickSheet(props: Props): ReactNode {
           </XStack>
         )}
         <TextField name="title" label="Title" placeholder="Optional" enterKeyHint="done" />
-        <SpecimenField />
+        <SpecimenField beside={<CategoryField />} />
         <MagnificationField />
         <TagsField />
-        <XStack columnGap="$4" rowGap="$3" flexWrap="wrap">
-          <CategoryField />
-          <LabField name="labId" />
-        </XStack>
+        <LabField name="labId" />
       </Sheet>
     </FormikProvider>
   );

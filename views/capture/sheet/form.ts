@@ -1,10 +1,5 @@
 // What the quick sheet starts with, what it saves and what it passes on to the next shot.
-import {
-  BLANK_DETAILS,
-  readDetails,
-  tagsOf,
-  type DetailsForm,
-} from "../../../utils/archive/detailsForm";
+import { BLANK_DETAILS, readDetails, type DetailsForm } from "../../../utils/archive/detailsForm";
 import type { ImageChange } from "../../../utils/archive/edit";
 
 export interface QuickForm extends DetailsForm {
@@ -30,5 +25,5 @@ export function changeOf(form: QuickForm): ImageChange {
 export function carryOver(form: QuickForm): QuickForm | null {
   const { specimen, magnification, categoryId, tags } = readDetails(form);
   if (!specimen && !magnification && !categoryId && tags.length === 0) return null;
-  return { ...form, title: "", labId: null, tags: { entered: tagsOf(form.tags), typed: "" } };
+  return { ...form, title: "", labId: null, tags: { entered: tags, typed: "" } };
 }

@@ -9,10 +9,10 @@ interface Props {
   exposure: Adjusting | null;
 }
 
-/** Keeps its height while the camera starts, so that the frame above it does not jump. */
 export function Adjustments({ zoom, exposure }: Props): ReactNode {
+  if (!zoom && !exposure) return null;
   return (
-    <XStack minHeight={60} paddingHorizontal="$5" gap="$5">
+    <XStack paddingBottom="$1" paddingHorizontal="$5" gap="$5">
       {zoom && <Labelled label="Zoom" reading={zoomReading(zoom)} adjusting={zoom} />}
       {exposure && (
         <Labelled label="Exposure" reading={exposureReading(exposure)} adjusting={exposure} />

@@ -64,7 +64,9 @@ export function Glass({ frame, zoom, focus }: Props): ReactNode {
           <YStack flex={1} pointerEvents="none" aria-hidden>
             {showGrid && <Grid />}
             {showGuide && <Guide circle={dragged ?? saved} frame={frame} />}
-            {focus?.mark && <FocusMark key={`${focus.mark.x} ${focus.mark.y}`} {...focus.mark} />}
+            {focus?.mark && (
+              <FocusMark key={`${focus.mark.x} ${focus.mark.y}`} mark={focus.mark} frame={frame} />
+            )}
           </YStack>
         </View>
       </GestureDetector>

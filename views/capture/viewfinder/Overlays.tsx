@@ -1,10 +1,11 @@
-// What is drawn over the preview. Lines are light with a dark edge, to show on any field.
+// What is drawn over the preview. Lines have a middle tone and a dark edge, to show on any field.
 import type { ReactNode } from "react";
 import { Circle, YStack } from "tamagui";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import type { Point, Size } from "../camera/types";
 import { placeGuide, type Circle as GuideCircle } from "./geometry";
+import type { Mark } from "./useFocusLock";
 
 const EDGE = "0 0 2px $scrim";
 
@@ -12,9 +13,9 @@ const centredOn = ({ x, y }: Point, size: number) =>
   ({ position: "absolute", left: x - size / 2, top: y - size / 2, size }) as const;
 
 export function Grid(): ReactNode {
-  const line = { position: "absolute", backgroundColor: "$text", boxShadow: EDGE } as const;
+  const line = { position: "absolute", backgroundColor: "$quiet", boxShadow: EDGE } as const;
   return (
-    <YStack testID="grid" position="absolute" inset={0} opacity={0.6}>
+    <YStack testID="grid" position="absolute" inset={0} opacity={0.8}>
       <YStack {...line} left="33.3%" width={1} height="100%" />
       <YStack {...line} right="33.3%" width={1} height="100%" />
       <YStack {...line} top="33.3%" width="100%" height={1} />
@@ -30,14 +31,14 @@ export function Guide({ circle, frame }: { circle: GuideCircle; frame: Size }): 
       <Circle
         testID="guide"
         {...centredOn(placed, 2 * placed.radius)}
-        borderWidth={1.5}
-        borderColor="$text"
+        borderWidth={2}
+        borderColor="$tint"
         boxShadow={`${EDGE}, inset ${EDGE}`}
       />
       <Circle
         testID="guide-handle"
         {...centredOn(placed.handle, 28)}
-        backgroundColor="$text"
+        backgroundColor="$tint"
         boxShadow={EDGE}
       >
         <Icon name="expand" size={16} color="page" />
@@ -46,11 +47,12 @@ export function Guide({ circle, frame }: { circle: GuideCircle; frame: Size }): 
   );
 }
 
-export function FocusMark({ held, ...point }: Point & { held: boolean }): ReactNode {
+export function FocusMark({ mark, frame }: { mark: Mark; frame: Size }): ReactNode {
+  const { x, y, held } = mark;
   return (
     <Circle
-      {...centredOn(point, 64)}
-      borderRadius="$field"
+      {...centredOn({ x: x * frame.width, y: y * frame.height }, 64)}
+      borderRadius="$control"
       borderWidth={2}
       borderColor={held ? "$accent" : "$text"}
       boxShadow={EDGE}

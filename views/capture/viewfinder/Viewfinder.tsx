@@ -65,7 +65,8 @@ export function Viewfinder(props: Props): ReactNode {
     impactAsync(ImpactFeedbackStyle.Light).catch((error: unknown) => logError("Vibrating", error));
   }
 
-  const topBar = (
+  const hasChoices = camera !== undefined || state.status === "starting" || lenses.length > 1;
+  const topBar = hasChoices && (
     <TopBar lenses={lenses} lensFixed={shots.saving || counting} onChooseLens={onChooseLens} />
   );
   return (

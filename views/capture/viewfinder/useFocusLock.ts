@@ -9,9 +9,13 @@ interface Request {
   frame: Size;
 }
 
+/** Where the user asked for a lock, in fractions of the frame, and whether the camera holds it. */
+export interface Mark extends Point {
+  held: boolean;
+}
+
 export interface Focusing {
-  /** Where the user asked for it, and whether the camera has confirmed it. */
-  mark: (Point & { held: boolean }) | null;
+  mark: Mark | null;
   hold(point: Point, frame: Size): void;
   release(): void;
 }
@@ -34,7 +38,11 @@ export function useFocusLock(lock: FocusLock | null = null): Focusing | null {
         logError("Setting the focus", error);
         if (!request) return;
         setLatest(null);
-        showNotice({ text: "The focus did not lock. Tap a part with more detail.", failure: true });
+        showNotice({
+          text: "The focus did not lock. Tap a part with more detail.",
+          failure: true,
+          atTop: true,
+        });
       },
     );
     return () => {
@@ -44,7 +52,11 @@ export function useFocusLock(lock: FocusLock | null = null): Focusing | null {
 
   return (
     lock && {
-      mark: request && { ...request.point, held: confirmed === request },
+      mark: request && {
+        x: request.point.x / request.frame.width,
+        y: request.point.y / request.frame.height,
+        held: confirmed === request,
+      },
       hold: (point, frame) => setLatest({ lock, point, frame }),
       release: () => setLatest(null),
     }
