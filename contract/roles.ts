@@ -20,7 +20,7 @@ export function can(role: Role | null, action: LabAction): boolean {
 }
 
 /** Someone's place towards an image or a comment: their role in its lab, and whether they made it. */
-export interface Standing {
+interface Standing {
   role: Role | null;
   isAuthor: boolean;
 }

@@ -1,6 +1,6 @@
 import { logError } from "./log";
 
-export interface Chore {
+interface Chore {
   /** Runs it now, or once more after the run that is under way. */
   start(): void;
   /** Waits for the run that is under way, and allows no more. */

@@ -12,7 +12,7 @@ import { removeDiscarded } from "./storage/discards";
 import { openScratch } from "./storage/scratch";
 import { openStorage } from "./storage/storage";
 
-export interface Server {
+interface Server {
   url: string;
   dataDir: string;
   services: Services;

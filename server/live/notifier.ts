@@ -7,7 +7,7 @@ import type { Push } from "../push";
 import type { LabEvent, ServerEvent } from "./events";
 import { toMessage } from "./messages";
 
-export interface Notifier {
+interface Notifier {
   /** For this instance's own events, so that each is pushed once. */
   notify(event: ServerEvent): void;
   close(): Promise<void>;
