@@ -22,6 +22,11 @@ export async function readFeedCursor(
   return row?.feed_cursor;
 }
 
+/** Whether any of the lab's feed has reached this device. */
+export async function hasFeedBegun(db: Reader, labId: string): Promise<boolean> {
+  return typeof (await readFeedCursor(db, labId)) === "string";
+}
+
 async function notYetIn<Item extends { id: string }>(
   db: Reader,
   table: "lab_images" | "lab_comments",

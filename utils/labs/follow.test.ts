@@ -57,6 +57,15 @@ test("one's own acts, and comments on others' images, are not announced", async 
   await expectSaid("Teacher posted an image");
 });
 
+test("a lab's history is not announced to someone who joins again", async () => {
+  await pupil.api.removeMember(lab.id, pupil.user.id);
+  await waitFor(async () => expect(await readLabs(db)).toEqual([]));
+  const id = await post(teacher.api, lab.id);
+  await pupil.api.joinLab(lab.joinCode);
+  await arrives(id);
+  await expectSaid();
+});
+
 test("with notifications off, things arrive unannounced", async () => {
   await db.write((tx) => writeNotificationsOn(tx, false));
   await arrives(await post(teacher.api, lab.id));

@@ -1,10 +1,10 @@
 // Follows the user's labs while the app is in front.
 import type { LabAlert } from "../../contract/alerts";
-import { hasStatus } from "../api/error";
+import { hasFeedBegun } from "../db/labMirror";
 import { readLabs } from "../db/labs";
-import { logError, messageOf } from "../device/errorLog";
 import { alertFor } from "./alerts";
 import { stayConnected, type LabMessage, type LiveConnection } from "./connection";
+import { failureReporter } from "./failures";
 import type { Mirror, MirrorWatcher } from "./mirror";
 
 export interface FollowListener {
@@ -16,7 +16,7 @@ export interface FollowListener {
 export function follow(mirror: Mirror, listener: FollowListener): LiveConnection {
   /** What a lab's first read brings happened while the app was away, and was pushed then. */
   const caughtUp = new Set<string>();
-  let lastFailure: string | undefined;
+  const report = failureReporter("Following labs");
 
   const watcher: MirrorWatcher = {
     onLabLost: listener.onOwnImageChanged,
@@ -31,6 +31,7 @@ export function follow(mirror: Mirror, listener: FollowListener): LiveConnection
   };
 
   async function readFeed(labId: string): Promise<void> {
+    if (!(await hasFeedBegun(mirror.db, labId))) caughtUp.delete(labId);
     await mirror.refreshFeed(labId);
     caughtUp.add(labId);
   }
@@ -56,9 +57,7 @@ export function follow(mirror: Mirror, listener: FollowListener): LiveConnection
 
   function onFailure(error: unknown): void {
     const stopped = !mirror.watchers.has(watcher);
-    if (stopped || hasStatus(error, null, 401) || messageOf(error) === lastFailure) return;
-    lastFailure = messageOf(error);
-    logError("Following labs", error);
+    if (!stopped) report(error);
   }
 
   mirror.watchers.add(watcher);

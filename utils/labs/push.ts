@@ -1,11 +1,10 @@
 // The account's notification setting, the system's permission, and this device's push token.
 import type { Workspace } from "../account/workspace";
-import { hasStatus } from "../api/error";
 import { readLabs, readNotificationsOn, writeNotificationsOn } from "../db/labs";
-import { logError } from "../device/errorLog";
 import { notifications } from "../device/notifications";
 import { setting } from "../device/settings";
 import { askServer } from "./actions";
+import { failureReporter } from "./failures";
 import { mirrorOf } from "./mirror";
 
 /** Android reports a question not yet asked as a refusal, so the app keeps its own note. */
@@ -22,9 +21,7 @@ async function register(workspace: Workspace): Promise<void> {
 }
 
 /** Everything else works without push, and the next return to the app tries again. */
-function report(error: unknown): void {
-  if (!hasStatus(error, null, 401)) logError("Setting up notifications", error);
-}
+const report = failureReporter("Setting up notifications");
 
 /** Takes the account's setting from the server, and gives it this device's present token. */
 export async function refreshPush(workspace: Workspace): Promise<void> {

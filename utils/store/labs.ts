@@ -1,4 +1,5 @@
 import type { Comment, Lab, Member } from "../../contract/labs";
+import type { Workspace } from "../account/workspace";
 import type { Database } from "../db/database";
 import {
   FEED_PAGE,
@@ -9,9 +10,8 @@ import {
   type MirroredImage,
   type Post,
 } from "../db/labFeed";
-import { readFeedCursor } from "../db/labMirror";
+import { hasFeedBegun } from "../db/labMirror";
 import { readLabs, readMembers, readNotificationsOn } from "../db/labs";
-import type { Workspace } from "../account/workspace";
 import { queries } from "./queries";
 
 const reading =
@@ -43,9 +43,8 @@ export const {
       query: reading((db, { queryArg, pageParam }) => readPosts(db, queryArg, pageParam)),
       providesTags: ["labs", "images", "files", "queue"],
     }),
-    /** Whether any of the lab's feed has reached this device. */
     feedBegun: build.query<boolean, string>({
-      query: reading(async (db, labId) => typeof (await readFeedCursor(db, labId)) === "string"),
+      query: reading(hasFeedBegun),
       providesTags: ["labs"],
     }),
     labImage: build.query<MirroredImage | null, string>({
