@@ -11,16 +11,15 @@ export const tile = (page: Page, title: string) =>
 
 /** The tiles' titles as they are laid out, which is not always their order in the page. */
 export const expectTitles = (page: Page, titles: string[]) =>
-  expect
-    .poll(() =>
-      tiles(page).evaluateAll((all) =>
-        all
-          .map((one) => ({ name: one.ariaLabel!.split(",")[0], box: one.getBoundingClientRect() }))
-          .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
-          .map(({ name }) => name),
-      ),
-    )
-    .toEqual(titles);
+  expect(async () => {
+    const laidOut = await tiles(page).evaluateAll((all) =>
+      all
+        .map((one) => ({ name: one.ariaLabel!.split(",")[0], box: one.getBoundingClientRect() }))
+        .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+        .map(({ name }) => name),
+    );
+    expect(laidOut).toEqual(titles);
+  }).toPass({ timeout: 20_000 });
 
 /** From the Archive. */
 export async function filterBy(page: Page, what: Kind | "magnification" | "lab", name: string) {

@@ -41,8 +41,9 @@ function inText(word: string): Sql {
 
 /** Tag names are matched where they are stored, so renaming one rewrites no image's text. */
 function tagsHolding(word: string): Sql {
+  const name = word.replace(/^#(?=.)/, "");
   return sql`SELECT id FROM labels
-    WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${word})`;
+    WHERE kind = 'tag' AND deleted_at IS NULL AND instr(search_name, ${name})`;
 }
 
 function linkedTo(labels: Sql): Sql {

@@ -1,9 +1,10 @@
 import fs from "node:fs";
-import { addImage, archiveForEachTest, titlesFound } from "../../test/archive";
+import { addImage, archiveForEachTest, imageRecord, titlesFound } from "../../test/archive";
 import { hasSamples, samplePath } from "../../test/samples";
 import { deleteImages } from "../archive/deletion";
 import { editImages } from "../archive/edit";
 import { EVERYTHING } from "./archiveQuery";
+import { insertImages } from "./images";
 import { countMatches, neighbours, readTiles } from "./search";
 import { suggestSpecimens } from "./summaries";
 
@@ -76,6 +77,12 @@ test("each word may be in a different field, but none runs from one into the nex
   }
 });
 
+test("a tag is also found as a hashtag", async () => {
+  await addImage(archive, { title: "Pond" }, { addTags: ["live"] });
+  expect(await titlesFound(archive, { text: "#live" })).toEqual(["Pond"]);
+  expect(await titlesFound(archive, { text: "#" })).toEqual([]);
+});
+
 test("an edit shows in search at once", async () => {
   const id = await addImage(archive, { title: "Moss", notes: "rotifer" });
   await editImages(archive, [id], { notes: "nematode" });
@@ -138,4 +145,11 @@ test("specimens are suggested once each, the latest first", async () => {
   }
   expect(await suggestSpecimens(archive.db, "")).toEqual(["Onion root", "Red onion", "Pond water"]);
   expect(await suggestSpecimens(archive.db, "ÓNI")).toEqual(["Onion root", "Red onion"]);
+});
+
+test("a specimen from long ago is suggested by its start", async () => {
+  const specimens = ["Onion root", "Onion", "Onion root", "Oak", ...Array(600).fill("Pond water")];
+  const images = specimens.map((specimen) => imageRecord({ specimen }));
+  await archive.db.write((tx) => insertImages(tx, images));
+  expect(await suggestSpecimens(archive.db, "oni")).toEqual(["Onion", "Onion root"]);
 });

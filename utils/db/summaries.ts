@@ -59,7 +59,8 @@ export async function suggestSpecimens(db: Reader, typed: string): Promise<strin
   );
   const offered = recent.filter((specimen) => searchText(specimen).includes(wanted));
   if (wanted !== "") offered.push(...(await specimensStartingWith(db, typed)));
-  return [...new Set(offered)].slice(0, SUGGESTIONS);
+  const keys = offered.map(sortKey);
+  return offered.filter((_, index) => keys.indexOf(keys[index]) === index).slice(0, SUGGESTIONS);
 }
 
 /** Hops along the specimen order from each name to the next, past all the images that share it. */

@@ -25,7 +25,7 @@ export function ArchiveScreen(): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
   const { shown, count, error, retry, setInSight, toTop } = useGrid(query, columnsFor(width));
-  const { selected, select, toggle } = useSelection(query);
+  const { selected, select, toggle, selectAll } = useSelection(query);
   const empty = shown?.page.archiveIsEmpty ?? false;
   useArchiveHeader({ selecting: selected !== null, canSelect: !empty, select });
 
@@ -84,7 +84,9 @@ export function ArchiveScreen(): ReactNode {
     <YStack flex={1} paddingLeft={left} paddingRight={right}>
       <FindBar query={query} count={count} bare={empty && !isFiltered(query)} />
       <YStack flex={1}>{results()}</YStack>
-      {selected && <SelectionBar query={query} count={count} selected={selected} select={select} />}
+      {selected && (
+        <SelectionBar selectAll={selectAll} count={count} selected={selected} select={select} />
+      )}
     </YStack>
   );
 }

@@ -32,10 +32,11 @@ export const Grid = memo(function Grid(props: Props): ReactNode {
   const { rows, fromTop, sort, columns, width, selected, onPress, onLongPress, onSight } = props;
   const list = useRef<FlashListRef<GridRow>>(null);
   const size = Math.round((width - GAP * (columns + 1)) / columns);
+  const today = dayOf(readClock());
 
   const renderRow = ({ item: { heading, tiles } }: { item: GridRow }): ReactElement => (
     <>
-      {heading && <DayHeading day={heading} />}
+      {heading && <DayHeading day={heading} today={today} />}
       <View style={{ flexDirection: "row", gap: GAP, paddingHorizontal: GAP, paddingBottom: GAP }}>
         {Array.from({ length: columns }, (_, column) => {
           const tile = tiles.at(column);
@@ -74,11 +75,14 @@ export const Grid = memo(function Grid(props: Props): ReactNode {
   );
 });
 
-const DayHeading = memo(function DayHeading({ day }: { day: string }): ReactNode {
+const DayHeading = memo(function DayHeading({
+  day,
+  today,
+}: Record<"day" | "today", string>): ReactNode {
   return (
     <Text kind="strong" role="heading" aria-level={2} paddingHorizontal="$3" paddingVertical="$2">
       {formatDay(day)}
-      <Text kind="quiet">{`  ${nameDay(day, dayOf(readClock()))}`}</Text>
+      <Text kind="quiet">{`  ${nameDay(day, today)}`}</Text>
     </Text>
   );
 });

@@ -14,17 +14,14 @@ import { useWorkspace } from "../../hooks/useStore";
 import { editImages, type ImageChange } from "../../utils/archive/edit";
 import type { NamedLabel } from "../../utils/archive/image";
 import { UNCATEGORISED } from "../../utils/archive/labels";
-import type { ArchiveQuery } from "../../utils/db/archiveQuery";
-import { matchingIds } from "../../utils/db/search";
 import { showNotice } from "../../utils/device/notices";
 import { counted } from "../../utils/wording";
+import type { Selection } from "./useSelection";
 
-interface Props {
-  query: ArchiveQuery;
+interface Props extends Pick<Selection, "select" | "selectAll"> {
+  selected: ReadonlySet<string>;
   /** How many images match the query. */
   count: number | undefined;
-  selected: ReadonlySet<string>;
-  select: (ids: string[] | null) => void;
 }
 
 const ACTIONS: { kind: LabelKind; label: string; name: string }[] = [
@@ -45,14 +42,12 @@ function labelling(
   return [{ addCollections: [id] }, `Added ${images} to “${name}”`];
 }
 
-export function SelectionBar({ query, count, selected, select }: Props): ReactNode {
+export function SelectionBar({ count, selected, select, selectAll }: Props): ReactNode {
   const { archive } = useWorkspace();
   const [picking, setPicking] = useState<(typeof ACTIONS)[number]>();
   const remove = useDeleteImages();
-  const selectAll = useAction("Selecting all", async () =>
-    select(await matchingIds(archive.db, query)),
-  );
-  const idle = selected.size === 0 || remove.busy || selectAll.busy;
+  const all = useAction("Selecting all", selectAll);
+  const idle = selected.size === 0 || remove.busy || all.busy;
 
   async function apply(kind: LabelKind, label: NamedLabel | null): Promise<void> {
     const [change, text] = labelling(kind, label, counted(selected.size, "image"));
@@ -71,7 +66,7 @@ export function SelectionBar({ query, count, selected, select }: Props): ReactNo
           {selected.size > 0 && selected.size === count ? (
             <Button bare label="Select none" onPress={() => select([])} />
           ) : (
-            <Button bare label="Select all" busy={selectAll.busy} onPress={selectAll.run} />
+            <Button bare label="Select all" busy={all.busy} onPress={all.run} />
           )}
         </XStack>
         <XStack paddingHorizontal="$3" paddingBottom="$2" gap="$2">

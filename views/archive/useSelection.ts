@@ -1,31 +1,38 @@
 import { useCallback, useState } from "react";
+import { useWorkspace } from "../../hooks/useStore";
 import type { ArchiveQuery } from "../../utils/db/archiveQuery";
+import { matchingIds } from "../../utils/db/search";
 
 /** The ids of the selected images, or null while not selecting. */
 export type Selected = ReadonlySet<string> | null;
 
-interface Selection {
+export interface Selection {
   selected: Selected;
   select: (ids: string[] | null) => void;
   toggle: (id: string) => void;
+  selectAll: () => Promise<void>;
 }
 
 /** A new query empties the selection, so that no action reaches an image that it does not show. */
 export function useSelection(query: ArchiveQuery): Selection {
-  const [selected, setSelected] = useState<Selected>(null);
-  const [madeIn, setMadeIn] = useState(query);
-  if (madeIn !== query) {
-    setMadeIn(query);
-    setSelected(selected && new Set());
-  }
+  const { archive } = useWorkspace();
+  const [{ selected, madeIn }, set] = useState({ selected: null as Selected, madeIn: query });
+  if (madeIn !== query) set({ selected: selected && new Set(), madeIn: query });
 
-  const select = useCallback((ids: string[] | null) => setSelected(ids && new Set(ids)), []);
+  const select = useCallback(
+    (ids: string[] | null) => set((now) => ({ ...now, selected: ids && new Set(ids) })),
+    [],
+  );
   const toggle = useCallback((id: string) => {
-    setSelected((before) => {
-      const after = new Set(before);
-      if (!after.delete(id)) after.add(id);
-      return after;
+    set((now) => {
+      const toggled = new Set(now.selected);
+      if (!toggled.delete(id)) toggled.add(id);
+      return { ...now, selected: toggled };
     });
   }, []);
-  return { selected, select, toggle };
+  async function selectAll(): Promise<void> {
+    const all = new Set(await matchingIds(archive.db, query));
+    set((now) => (now.selected && now.madeIn === query ? { ...now, selected: all } : now));
+  }
+  return { selected, select, toggle, selectAll };
 }
