@@ -11,6 +11,10 @@ export const ZIP_LIMITS: ZipLimits = { files: 65_000, spaceNeeded: () => 0 };
 
 /** Enough that the next file is on its way while this one is summed. */
 const READS_AT_ONCE = 4;
+const PIECE_BYTES = 2 ** 20;
+
+/** Reads reuse these. Chromium lets a gigabyte of its own pieces pile up before it collects any. */
+const spareBuffers: ArrayBuffer[] = [];
 
 export async function shareZip({ name, files, text, signal, onProgress }: ZipJob): Promise<void> {
   let done = 0;
@@ -30,12 +34,16 @@ export async function shareZip({ name, files, text, signal, onProgress }: ZipJob
 }
 
 async function toEntry(name: string, content: Blob): Promise<Entry<Blob>> {
-  const reader = content.stream().getReader();
+  const reader = content.stream().getReader({ mode: "byob" });
+  let buffer = spareBuffers.pop() ?? new ArrayBuffer(PIECE_BYTES);
   let crc = 0;
-  for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
-    crc = crc32(piece.value, crc);
-    // Frees the piece now. The collector would let hundreds of megabytes of them pile up.
-    piece.value.buffer.transfer(0);
+  for (let done = false; !done;) {
+    const { value } = await reader.read(new Uint8Array(buffer));
+    if (!value) throw new Error(`“${name}” could not be read.`);
+    crc = crc32(value, crc);
+    buffer = value.buffer;
+    done = value.length === 0;
   }
+  spareBuffers.push(buffer);
   return { name, content, size: content.size, crc };
 }
