@@ -74,6 +74,21 @@ test("finds a JPEG's header behind a megabyte of other segments", async () => {
   });
 });
 
+test("a sound JPEG survives stray bytes and damaged Exif", async () => {
+  const sound = await drawQuarters()
+    .withExif({ IFD0: { Make: "Scope" } })
+    .jpeg()
+    .toBuffer();
+  const next = 4 + sound.readUInt16BE(4);
+  const strayed = own(sound.subarray(0, next), Buffer.from([0, 0, 7]), sound.subarray(next));
+  for (const file of [strayed, own(sound).fill(0xee, 12, 40)]) {
+    expect([isCutShort(file, "image/jpeg"), describePicture(file, "image/jpeg")]).toMatchObject([
+      false,
+      SIZE,
+    ]);
+  }
+});
+
 test("an embedded thumbnail's end is not the JPEG's", async () => {
   const file = withComment(await drawQuarters().jpeg().toBuffer(), "\xff\xd9");
   expect(isCutShort(own(file.subarray(0, 8)), "image/jpeg")).toBe(true);

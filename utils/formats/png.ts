@@ -1,4 +1,4 @@
-import { textAt, viewOf, type Bytes } from "./bytes";
+import { textAt, viewOf, type Bytes, type Size } from "./bytes";
 
 /** Length, type and checksum. */
 const FRAME = 12;
@@ -18,4 +18,9 @@ export function* pngChunks(bytes: Bytes): Generator<{ type: string; data: Bytes 
 export function isWholePng(bytes: Bytes): boolean {
   for (const { type } of pngChunks(bytes)) if (type === "IEND") return true;
   return false;
+}
+
+export function pngSize(bytes: Bytes): Size {
+  const view = viewOf(bytes);
+  return { width: view.getUint32(16), height: view.getUint32(20) };
 }

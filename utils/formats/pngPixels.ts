@@ -1,9 +1,9 @@
 // 16-bit PNG. Platforms keep only the high byte of each sample, where dim data has little or nothing.
 import { Unzlib } from "fflate";
-import { viewOf, type Bytes } from "./bytes";
-import { orientationOf } from "./describe";
+import type { Bytes } from "./bytes";
+import { readExif } from "./exif";
 import { toSamples, type PixelSource, type Row } from "./pixelSource";
-import { pngChunks } from "./png";
+import { pngChunks, pngSize } from "./png";
 
 /** Each pass's first column and line, and its steps across and down. */
 const PLAIN = [[0, 0, 1, 1]];
@@ -21,8 +21,7 @@ const INTERLACED = [
 const PIECE = 16_384;
 
 export function pngPixels(bytes: Bytes): PixelSource {
-  const view = viewOf(bytes);
-  const [width, height] = [view.getUint32(16), view.getUint32(20)];
+  const { width, height } = pngSize(bytes);
   const [colourType, , , interlace] = bytes.subarray(25, 29);
   const inColour = (colourType & 2) > 0;
   const hasAlpha = (colourType & 4) > 0;
@@ -44,7 +43,7 @@ export function pngPixels(bytes: Bytes): PixelSource {
   return {
     width,
     height,
-    orientation: orientationOf(bytes),
+    orientation: readExif(bytes).orientation,
     colour: inColour ? "rgb" : "grey",
     hasAlpha,
     Samples: Uint16Array,

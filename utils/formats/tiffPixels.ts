@@ -2,6 +2,7 @@
 // covers what its whole-page decoder gets wrong: BigTIFF, planes, and floating-point predictors.
 import { decodeImage, type IFD } from "utif2";
 import type { Bytes } from "./bytes";
+import { unpackLzw } from "./lzw";
 import {
   COLOUR_CHANNELS,
   toSamples,
@@ -13,9 +14,11 @@ import {
 import { blocksOf, readDirectory, type Directory } from "./tiff";
 
 const UNCOMPRESSED = 1;
+const LZW = 5;
 const JPEG = 7;
-/** Also three fax codes, LZW, two deflates and PackBits. UTIF gives black for what it lacks. */
-const COMPRESSIONS = [UNCOMPRESSED, JPEG, 2, 3, 4, 5, 8, 32946, 32773];
+const FAX = [2, 3, 4];
+/** Also two deflates and PackBits. UTIF gives black for what it lacks. */
+const COMPRESSIONS = [UNCOMPRESSED, LZW, JPEG, ...FAX, 8, 32946, 32773];
 
 const COLOURS = ["negative", "grey", "rgb", "palette", undefined, "cmyk"] as const;
 const YCBCR = 6;
@@ -33,25 +36,37 @@ export function tiffPixels(bytes: Bytes): PixelSource {
   const [[width], [height]] = [page.values("width"), page.values("height")];
   const [bits = 1] = page.values("bits");
   const [format = 1] = page.values("sampleFormat");
-  const [channels = 1] = page.values("channels");
+  const [stored = 1] = page.values("channels");
   const [photometric = 1] = page.values("photometric");
   const [compression = UNCOMPRESSED] = page.values("compression");
   const colour = photometric === YCBCR && compression === JPEG ? "rgb" : COLOURS[photometric];
   const Samples = SAMPLE_ARRAYS[format]?.[Math.ceil(bits / 8)];
-  if (!colour || !Samples || !COMPRESSIONS.includes(compression)) {
+  const planes = page.values("planar")[0] === 2 ? stored : 1;
+  // UTIF gives every JPEG as RGB, and reverses the bits of fax codes only.
+  const channels = compression === JPEG ? 3 : stored;
+  const isOdd =
+    compression === JPEG
+      ? stored > 3 || planes > 1
+      : page.values("fillOrder")[0] === 2 && !FAX.includes(compression);
+  if (!colour || !Samples || isOdd || !COMPRESSIONS.includes(compression)) {
     throw new Error("No decoder reads this kind of TIFF");
   }
 
-  const planes = page.values("planar")[0] === 2 ? channels : 1;
   const [blockWidth = width] = page.values("tileWidth");
   const [stripHeight = height] = page.values("rowsPerStrip");
   const [blockHeight = Math.min(stripHeight, height)] = page.values("tileHeight");
   const layout = { bits, channels: channels / planes, width: blockWidth, height: blockHeight };
   const rowBytes = Math.ceil((blockWidth * layout.channels * bits) / 8);
   // UTIF turns the 16-bit samples that it unpacks little-endian.
-  const littleEndian = page.littleEndian || (bits === 16 && compression !== UNCOMPRESSED);
+  const littleEndian =
+    page.littleEndian || (bits === 16 && ![UNCOMPRESSED, LZW].includes(compression));
   const readLine = lineReader(layout, Samples, littleEndian, page.values("predictor")[0]);
-  const unpack = unpacker(bytes, page, layout);
+  const unpackOther = unpacker(bytes, page, layout);
+  function unpack(offset: number, length = bytes.length - offset): Bytes {
+    if (compression === UNCOMPRESSED) return bytes.subarray(offset);
+    if (compression !== LZW) return unpackOther(offset, length);
+    return unpackLzw(bytes.subarray(offset, offset + length), rowBytes * blockHeight);
+  }
 
   function* rows(step: number): Generator<Row> {
     const across = Math.ceil(width / blockWidth);
@@ -63,7 +78,7 @@ export function tiffPixels(bytes: Bytes): PixelSource {
       const bottom = Math.min(top + blockHeight, height);
       let block: Bytes | undefined;
       for (let y = Math.ceil(top / step) * step; y < bottom; y += step) {
-        block ??= compression === UNCOMPRESSED ? bytes.subarray(offset) : unpack(offset, length);
+        block ??= unpack(offset, length);
         const samples = readLine(block.subarray((y - top) * rowBytes, (y - top + 1) * rowBytes));
         yield { y, x, xStep: 1, firstChannel, channels: layout.channels, samples };
       }
@@ -76,7 +91,7 @@ export function tiffPixels(bytes: Bytes): PixelSource {
     orientation: page.values("orientation")[0] ?? 1,
     colour,
     palette: page.values("palette"),
-    hasAlpha: channels > COLOUR_CHANNELS[colour] && page.values("extraChannels")[0] > 0,
+    hasAlpha: stored > COLOUR_CHANNELS[colour] && page.values("extraChannels")[0] > 0,
     Samples,
     full: format === FLOAT ? 1 : 2 ** bits - 1,
     rows,
@@ -91,7 +106,7 @@ function unpacker(
   bytes: Bytes,
   page: Directory,
   { bits, channels, width, height }: Layout,
-): (offset: number, length?: number) => Bytes {
+): (offset: number, length: number) => Bytes {
   const tags = Object.entries({
     t256: [width],
     t257: [height],
@@ -103,7 +118,7 @@ function unpacker(
     t292: page.values("faxOptions"),
     t347: page.values("jpegTables"),
   }).filter(([, values]) => values.length > 0);
-  return (offset, length = bytes.length - offset) => {
+  return (offset, length) => {
     const block = Object.fromEntries([...tags, ["t273", [offset]], ["t279", [length]]]) as IFD;
     decodeImage(bytes.buffer, block);
     return block.data as Bytes;
