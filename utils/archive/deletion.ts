@@ -1,12 +1,10 @@
 // Deleting images. One that is only hidden keeps its row and files, and the server is not told.
+import type { Transaction } from "../db/database";
 import { discardedFiles, eraseImages, forgetFiles, hiddenIds, setHidden } from "../db/deletion";
 import { logError } from "../device/errorLog";
 import { removeFile } from "../device/files";
 import { queueImages } from "../sync/queue";
-import type { Transaction } from "../db/database";
 import type { Archive } from "./archive";
-
-export { eraseImages };
 
 const FILES_AT_A_TIME = 200;
 

@@ -1,2 +1,2 @@
 // What the layers above the database know of an image.
-export type { ArchiveImage, ImageFiles, NamedLabel, SyncState, ThumbState } from "../db/imageTypes";
+export type { NamedLabel, ThumbState } from "../db/imageTypes";

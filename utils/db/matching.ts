@@ -10,7 +10,7 @@ import { searchWords } from "./textKeys";
 export type Span = [first: number, last: number];
 
 /** A condition that keeps a column of places to the part of the archive being read. */
-export type Scope = (column: Sql) => Sql;
+type Scope = (column: Sql) => Sql;
 
 const FIRST_STRETCH = 256;
 const LONGEST_STRETCH = 16_384;

@@ -42,7 +42,7 @@ export const selectArchiveQuery = (
   state: AppState & { archiveQuery?: ArchiveQuery },
 ): ArchiveQuery => state.archiveQuery ?? EVERYTHING;
 
-export interface TilesRequest {
+interface TilesRequest {
   query: ArchiveQuery;
   after?: Key;
   limit: number;

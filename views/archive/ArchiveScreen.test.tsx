@@ -84,8 +84,8 @@ test("a filter lets go of a category that is deleted", async () => {
   await expectTitles(["Elodea", "Onion"]);
   await press("Organise");
   await press("Edit Botany");
-  await press("Delete category");
-  await waitFor(() => expect(screen.queryByText("Edit category")).toBeNull());
+  await act(async () => fireEvent.press(screen.getByLabelText("Delete category")));
+  await screen.findByText("No categories yet");
   await press("Back");
   await expectTitles(["Elodea", "Onion", "Yeast"]);
 });

@@ -12,7 +12,7 @@ import { useAction } from "../../hooks/useAction";
 import { useDeleteImages } from "../../hooks/useDeleteImages";
 import { useWorkspace } from "../../hooks/useStore";
 import { editImages, type ImageChange } from "../../utils/archive/edit";
-import type { NamedLabel } from "../../utils/archive/image";
+import type { NamedLabel } from "../../utils/db/imageTypes";
 import { UNCATEGORISED } from "../../utils/archive/labels";
 import { showNotice } from "../../utils/device/notices";
 import { counted } from "../../utils/wording";

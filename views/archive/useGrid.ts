@@ -11,7 +11,7 @@ import {
 import type { ArchiveQuery } from "../../utils/db/archiveQuery";
 import { useMatchCountQuery, useTilesQuery, type Tiles } from "../../utils/store/archive";
 
-export interface Shown {
+interface Shown {
   page: Tiles;
   window: GridWindow;
   columns: number;
