@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { XStack } from "tamagui";
 import { useAppSelector } from "../hooks/useStore";
 import { selectSyncStatus, useQueueSummaryQuery } from "../utils/store/sync";
 import { describeQueue } from "../utils/sync/wording";
@@ -15,7 +16,7 @@ export function SyncBadge(): ReactNode {
   const { waiting, failed } = queue;
 
   return (
-    <>
+    <XStack paddingLeft="$2">
       {waiting + failed > 0 ? (
         <Chip
           label={(waiting || failed).toLocaleString("en")}
@@ -28,6 +29,6 @@ export function SyncBadge(): ReactNode {
         receiving && <Spinner label="Restoring thumbnails" />
       )}
       {open && <SyncSheet queue={queue} onClose={() => setOpen(false)} />}
-    </>
+    </XStack>
   );
 }

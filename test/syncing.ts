@@ -2,13 +2,19 @@
 import fs from "node:fs";
 import { randomUUID } from "node:crypto";
 import type { ImageFields } from "../contract/images";
-import { createMemoryServer, type Call, type MemoryServer } from "../utils/api/memoryServer";
+import {
+  createMemoryServer,
+  type Call,
+  type MemoryServer,
+  type Network,
+} from "../utils/api/memoryServer";
 import type { Api } from "../utils/api/types";
 import type { Archive } from "../utils/archive/archive";
 import { readClock } from "../utils/archive/capturedAt";
 import { editImages } from "../utils/archive/edit";
 import { originalPathFor, thumbPathFor } from "../utils/archive/paths";
 import { insertImage, readImages, setImageFiles } from "../utils/db/images";
+import { readLabels } from "../utils/db/labels";
 import { readQueueSummary } from "../utils/db/queueSummary";
 import { writeFile } from "../utils/device/files";
 import { newId } from "../utils/device/ids";
@@ -169,3 +175,23 @@ export function holdAnswer(server: MemoryServer, name: Call["name"]) {
     await pass();
   };
 }
+
+export const only =
+  (name: string, network: Network): Network =>
+  (call, deliver) =>
+    call.name === name ? network(call, deliver) : deliver();
+
+export const hashOnServer = (server: MemoryServer, id: string) =>
+  hashOf(server.state.images.get(id)!.original);
+
+export async function twoDevices() {
+  const setting = await oneDevice({ pageSize: 2 });
+  const id = await addImage(setting.archive);
+  await pass();
+  const other = await Device.open(setting.api);
+  await pass();
+  return { ...setting, id, other };
+}
+
+export const liveLabels = async ({ archive }: Device) =>
+  (await readLabels(archive.db)).filter(({ deletedAt }) => !deletedAt);

@@ -18,7 +18,23 @@ function multipart(form: InstanceType<typeof NativeFormData>) {
 
 type Listener = (event?: object) => void;
 
-class PhoneRequest {
+class Progress {
+  private listener?: Listener;
+
+  addEventListener(type: string, listener: Listener) {
+    if (type === "progress") this.listener = listener;
+  }
+
+  removeEventListener() {
+    this.listener = undefined;
+  }
+
+  report(loaded: number, total?: number) {
+    this.listener?.({ lengthComputable: total !== undefined, loaded, total });
+  }
+}
+
+class PhoneRequest extends Progress {
   status = 0;
   responseText = "";
   timeout = 0;
@@ -26,14 +42,8 @@ class PhoneRequest {
   onerror: Listener | null = null;
   ontimeout: Listener | null = null;
   onabort: Listener | null = null;
-  upload = {
-    removeEventListener: () => (this.onSent = undefined),
-    addEventListener: (type: string, listener: Listener) => {
-      if (type === "progress") this.onSent = listener;
-    },
-  };
+  upload = new Progress();
 
-  private onSent?: Listener;
   private headers = "";
   private request!: http.ClientRequest;
   private timer?: ReturnType<typeof setTimeout>;
@@ -59,7 +69,7 @@ class PhoneRequest {
     this.request.on("error", () => this.end(this.onerror));
     this.request.on("response", (response) => {
       let text = "";
-      response.setEncoding("utf8").on("data", (chunk) => (text += chunk));
+      response.setEncoding("utf8").on("data", (chunk) => this.report((text += chunk).length));
       response.on("error", () => this.end(this.onerror));
       response.on("end", () => {
         this.status = response.statusCode!;
@@ -70,8 +80,7 @@ class PhoneRequest {
         this.end(null);
       });
     });
-    const sent = { lengthComputable: true, loaded: body.length, total: body.length };
-    this.request.end(body, () => this.onSent?.(sent));
+    this.request.end(body, () => this.upload.report(body.length, body.length));
   }
 
   abort() {

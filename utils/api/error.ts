@@ -1,4 +1,4 @@
-export const NO_ANSWER = "Can't reach the server. Check your connection and try again.";
+const NO_ANSWER = "Can't reach the server. Check your connection and try again.";
 
 /** Why a call failed, in words fit to show. */
 export class ApiError extends Error {

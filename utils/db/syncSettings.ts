@@ -22,6 +22,14 @@ export async function writeLastBackup(tx: Transaction, at: Stamp): Promise<void>
   await tx.run("UPDATE sync_settings SET last_backup_at = ? WHERE backup_on", [at]);
 }
 
+/** For what another device has backed up. It never moves the time back. */
+export async function advanceLastBackup(tx: Transaction, at: Stamp): Promise<void> {
+  await tx.run(
+    "UPDATE sync_settings SET last_backup_at = max(coalesce(last_backup_at, ''), ?) WHERE backup_on",
+    [at],
+  );
+}
+
 /** How far the server's changes have been read. Null before the first page. */
 export async function readCursor(db: Reader): Promise<string | null> {
   const [{ cursor }] = await db.all<{ cursor: string | null }>("SELECT cursor FROM sync_settings");

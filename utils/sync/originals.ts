@@ -5,7 +5,7 @@ import type { BackupApi } from "../api/types";
 import type { Archive } from "../archive/archive";
 import { originalPathFor } from "../archive/paths";
 import { readImages, setImageFiles } from "../db/images";
-import { fileSize, hashFile, moveFile, removeFile } from "../device/files";
+import { fileSize, freeBytes, hashFile, moveFile, removeFile } from "../device/files";
 import { createLanes } from "../lanes";
 
 const DELETED = "This image has been deleted.";
@@ -39,6 +39,9 @@ async function fetchOriginal({ archive, account }: Workspace, id: string): Promi
   );
   if (!account) {
     throw image.remoteKey ? new Error("Sign in to fetch the original from your backup.") : missing;
+  }
+  if ((await freeBytes()) < image.bytes) {
+    throw new Error("Storage is full. Free some space to fetch the original.");
   }
   const originalPath = image.originalPath ?? originalPathFor(archive.id, id, image.mime);
   await downloadChecked(archive, account.api, id, image.sha256, originalPath).catch(

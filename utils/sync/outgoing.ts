@@ -8,7 +8,7 @@ import { readImageCopy } from "../db/serverCopies";
 import { readLabelCopies } from "../db/serverLabels";
 import { readBackup } from "../db/syncSettings";
 
-export interface Outgoing {
+interface Outgoing {
   edit: ImageEdit;
   /** False if the edit only takes the image out of a lab, and so must not create it. */
   whole: boolean;

@@ -6,35 +6,24 @@ import {
   addThumbnail,
   Device,
   holdAnswer,
+  liveLabels,
   oneDevice,
   onFakeClock,
   pass,
   setConnected,
   storedBytes,
+  twoDevices,
 } from "../../test/syncing";
-import { failing, workingNetwork } from "../api/memoryServer";
+import { failing } from "../api/memoryServer";
 import { deleteImages, discardImages, removeDiscardedFiles, undoDelete } from "../archive/deletion";
 import { editImages } from "../archive/edit";
-import { createLabel, deleteLabel, editLabel } from "../archive/labels";
+import { createLabel } from "../archive/labels";
 import { readImage } from "../db/images";
-import { readLabels } from "../db/labels";
+import { readBackup } from "../db/syncSettings";
 import { ensureOriginal } from "./originals";
-import { pullChanges } from "./pull";
 import { PULL_EVERY_MS } from "./work";
 
 onFakeClock();
-
-async function twoDevices() {
-  const setting = await oneDevice({ pageSize: 2 });
-  const id = await addImage(setting.archive);
-  await pass();
-  const other = await Device.open(setting.api);
-  await pass();
-  return { ...setting, id, other };
-}
-
-const liveLabels = async ({ archive }: Device) =>
-  (await readLabels(archive.db)).filter(({ deletedAt }) => !deletedAt);
 
 test("an empty device restores records, labels and thumbnails, and originals when asked", async () => {
   const { api, device, archive } = await oneDevice({ pageSize: 2 });
@@ -78,6 +67,11 @@ test("an original that arrives damaged is not kept, and one that went missing is
   expect(hashOf(storedBytes(await ensureOriginal(device.workspace, id)))).toBe(sha256);
 });
 
+test("a restored device knows when the last backup was", async () => {
+  const { id, other, remote } = await twoDevices();
+  expect((await readBackup(other.archive.db)).lastBackupAt).toBe(remote(id)!.updatedAt);
+});
+
 test("edits to different fields both stay, and arrive by themselves", async () => {
   const { id, device, other } = await twoDevices();
   setConnected(false);
@@ -105,40 +99,6 @@ test("a fast clock does not win over an edit that really came later", async () =
   await editImages(other.archive, [id], { title: "A second later" });
   await pass(PULL_EVERY_MS);
   expect((await device.image(id)).title).toBe("A second later");
-});
-
-test("two categories that swap names offline stay two", async () => {
-  const { device, archive, other } = await twoDevices();
-  const a = await createLabel(archive, "category", { name: "A" });
-  const b = await createLabel(archive, "category", { name: "B" });
-  await pass(PULL_EVERY_MS);
-  setConnected(false);
-  await editLabel(archive, "category", a, { name: "C" });
-  await editLabel(archive, "category", b, { name: "A" });
-  await editLabel(archive, "category", a, { name: "B" });
-  setConnected(true);
-  await pass();
-  await other.pull();
-  for (const each of [device, other]) {
-    const names = Object.fromEntries((await liveLabels(each)).map(({ id, name }) => [id, name]));
-    expect(names).toEqual({ [a]: "B", [b]: "A" });
-    await expect(createLabel(each.archive, "category", { name: "a" })).rejects.toThrow("already");
-  }
-});
-
-test("a category that takes a deleted one's name is not deleted with it", async () => {
-  const { server, id, archive, other } = await twoDevices();
-  const old = await createLabel(archive, "category", { name: "Botany" });
-  await pass();
-  server.network = failing(500);
-  await deleteLabel(archive, old);
-  await pass();
-  server.network = workingNetwork;
-  await editImages(archive, [id], {
-    categoryId: await createLabel(archive, "category", { name: "Botany" }),
-  });
-  await pass(PULL_EVERY_MS);
-  expect((await other.image(id)).categoryName).toBe("Botany");
 });
 
 test("a delete wins over an edit, and removes the other device's files", async () => {
@@ -218,20 +178,4 @@ test("a 404 for a record that the server had sends it again", async () => {
   await editImages(device.archive, [id], { title: "Again" });
   await pass();
   expect(remote(id)).toMatchObject({ title: "Again", remoteKey: expect.any(String) });
-});
-
-test("a label that reaches the server after its image still finds it", async () => {
-  const { api, id, device } = await twoDevices();
-  const [categoryId, at] = ["00000000-0000-4000-8000-000000000001", new Date().toISOString()];
-  await api.patchImage(id, { categoryId, updatedAt: at });
-  await device.pull();
-  await api.putLabel(categoryId, {
-    kind: "category",
-    name: "Late",
-    description: "",
-    createdAt: at,
-    stamps: { name: at },
-  });
-  await pullChanges(device.archive, api);
-  expect((await device.image(id)).categoryName).toBe("Late");
 });

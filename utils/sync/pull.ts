@@ -4,7 +4,7 @@ import type { BackupApi } from "../api/types";
 import type { Archive } from "../archive/archive";
 import type { Transaction } from "../db/database";
 import { doubtServer } from "../db/serverCopies";
-import { readCursor, writeCursor } from "../db/syncSettings";
+import { advanceLastBackup, readCursor, writeCursor } from "../db/syncSettings";
 import { createLanes } from "../lanes";
 import { queueBacklog } from "./queue";
 import { receivePage } from "./receiveImages";
@@ -19,7 +19,14 @@ async function apply(tx: Transaction, page: Changes): Promise<boolean> {
     await queueBacklog(tx);
   }
   const readAgain = page.labels.length > 0 && (await receiveLabels(tx, page.labels));
-  if (page.images.length > 0) await receivePage(tx, page.images);
+  const latest = page.images
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .pop();
+  if (latest) {
+    await receivePage(tx, page.images);
+    await advanceLastBackup(tx, latest);
+  }
   await writeCursor(tx, readAgain ? null : page.cursor);
   return readAgain || page.more;
 }

@@ -13,8 +13,14 @@ export function backupCalls(client: AxiosInstance, connection: Connection): Back
     deleteImage: async (id) => void (await client.delete(`/images/${id}`)),
     putLabel: async (id, label) => (await client.put(`/labels/${id}`, label)).data,
     deleteLabel: async (id) => void (await client.delete(`/labels/${id}`)),
-    changes: async (since) => (await client.get("/changes", { params: { since } })).data,
     uploadState: async (id) => (await client.get(`/images/${id}/upload`)).data,
+
+    // On a slow link a full page takes longer than the usual timeout.
+    changes: (since) =>
+      whileMoving(undefined, async (signal, onDownloadProgress) => {
+        const options = { params: { since }, timeout: 0, signal, onDownloadProgress };
+        return (await client.get("/changes", options)).data;
+      }),
 
     async upload(id, part, { path, offset, length }, transfer = {}) {
       const { form, release } = await formWithPiece(path, offset, offset + length);

@@ -3,7 +3,7 @@ import {
   preferencesSchema,
   registrationSchema,
 } from "../../../contract/accountSchemas";
-import type { SignedIn, User } from "../../../contract/accounts";
+import { FORMER_MEMBER, type SignedIn, type User } from "../../../contract/accounts";
 import { nextStamp } from "../../../contract/merge";
 import { parse, refusal } from "../../../contract/refusals";
 import { newId } from "../../device/ids";
@@ -60,7 +60,7 @@ export function accountCalls(state: MemoryState, caller: Caller, token: string |
       for (const { record } of [...state.images.values()]) {
         if (record.ownerId !== id) continue;
         if (record.labId === null) state.images.delete(record.id);
-        else saveImage(state, { ...record, ownerId: null, authorName: "Former member" });
+        else saveImage(state, { ...record, ownerId: null, authorName: FORMER_MEMBER });
       }
     },
   };
