@@ -72,9 +72,10 @@ test("a reset server signs the user out, and the archive outlives it", async ({ 
     await expect(text(page, /^Last backup /)).toBeVisible();
     await expectAccessible(page);
 
+    await page.goto("about:blank");
     await school.stop();
     school = await startServer({ PORT: new URL(school.url).port });
-    await page.reload();
+    await page.goto("/");
     await expect(text(page, /^The server has signed you out/)).toBeVisible();
     await signIn(page, "Teacher");
     await expect(tiles(page)).toHaveCount(1);

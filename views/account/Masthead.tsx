@@ -9,13 +9,13 @@ const TALL = 760;
 export function Masthead(): ReactNode {
   // Read once: a keyboard shortens the window, and the page should hold still under it.
   const [tall] = useState(() => Dimensions.get("window").height >= TALL);
-  const size = tall ? 168 : 92;
+  const size = tall ? 132 : 92;
   return (
     <YStack
       alignItems="center"
       gap="$1"
-      paddingTop={tall ? "$5" : 0}
-      paddingBottom={tall ? "$4" : "$1"}
+      paddingTop={tall ? "$2" : 0}
+      paddingBottom={tall ? "$3" : "$1"}
     >
       <Image
         aria-hidden
