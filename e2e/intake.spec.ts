@@ -166,6 +166,7 @@ for (const { moment, kept, ...stall } of MOMENTS) {
     await killBrowser(page);
 
     page = await device.restart();
+    await openTab(page, "Archive");
     await expect.poll(async () => (await storedFiles(page, "arriving")).size).toBe(0);
     const [sha256] = (await thumbnailsByHash(page, kept)).keys();
     expect((await storedFiles(page, "originals")).size).toBe(kept);

@@ -22,10 +22,10 @@ async function decode(
 /** The picture upright and as large as the browser can show. */
 export async function openPicture(picture: StoredPicture): Promise<OpenUri> {
   const { originalPath, mime } = picture;
-  const lacksDecoder = mime === "image/heic" || mime === "image/tiff";
-  return lacksDecoder || isDeep(await readFile(originalPath, 0, 32), mime)
-    ? blobUri(await decode(picture))
-    : openUri(originalPath);
+  const mayNeedHelp =
+    ["image/heic", "image/tiff", "image/webp"].includes(mime) ||
+    isDeep(await readFile(originalPath, 0, 32), mime);
+  return mayNeedHelp ? blobUri(await decode(picture)) : openUri(originalPath);
 }
 
 /** A JPEG of this size, upright and with none of the original's metadata. */

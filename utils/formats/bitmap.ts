@@ -1,7 +1,7 @@
 // Pictures that a platform cannot show, redrawn as a BMP: every platform reads one, and writing it
 // takes no compression, which JavaScript on a phone is too slow for.
 import type { ImageMime } from "../../contract/images";
-import { upright, viewOf, type Bytes, type Size } from "./bytes";
+import { firstCorner, upright, viewOf, type Bytes, type Size } from "./bytes";
 import { COLOUR_CHANNELS, type PixelSource, type Samples } from "./pixelSource";
 import { pngPixels } from "./pngPixels";
 import { readDirectory } from "./tiff";
@@ -97,12 +97,10 @@ function blankBitmap(
   const fields = [file.length, 0, HEADER, 40, width, height, 1 + (24 << 16), 0, line * height];
   fields.forEach((value, index) => view.setUint32(2 + index * 4, value, true));
 
-  const fromRight = [2, 3, 6, 7].includes(orientation);
-  const fromBottom = [3, 4, 7, 8].includes(orientation);
+  const { right, bottom } = firstCorner(orientation);
   // A BMP holds its bottom line first.
-  const origin =
-    HEADER + (fromRight ? (width - 1) * 3 : 0) + (fromBottom ? 0 : (height - 1) * line);
-  const steps = { width: fromRight ? -3 : 3, height: fromBottom ? line : -line };
+  const origin = HEADER + (right ? (width - 1) * 3 : 0) + (bottom ? 0 : (height - 1) * line);
+  const steps = { width: right ? -3 : 3, height: bottom ? line : -line };
   const { width: across, height: down } = upright(steps, orientation);
   return { file, origin, across, down };
 }

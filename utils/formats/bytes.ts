@@ -15,9 +15,14 @@ export function textAt(bytes: Bytes, start: number, length: number): string {
   return String.fromCharCode(...bytes.subarray(start, start + length));
 }
 
-/** Exif orientations 5 to 8 lay the picture on its side. */
+/** Exif orientations 5 to 8 store the picture on its side. */
+export const isSideways = (orientation: number): boolean => orientation >= 5 && orientation <= 8;
+
 export function upright({ width, height }: Size, orientation = 1): Size {
-  return orientation >= 5 && orientation <= 8
-    ? { width: height, height: width }
-    : { width, height };
+  return isSideways(orientation) ? { width: height, height: width } : { width, height };
+}
+
+/** At which sides of the upright picture an orientation puts the first stored pixel. */
+export function firstCorner(orientation: number): { right: boolean; bottom: boolean } {
+  return { right: [2, 3, 6, 7].includes(orientation), bottom: [3, 4, 7, 8].includes(orientation) };
 }

@@ -20,3 +20,16 @@ export function webpSize(bytes: Bytes): Size {
       throw new Error("The WebP file holds no picture");
   }
 }
+
+/** Renames the Exif chunk in place, so that no decoder turns the picture. */
+export function hideWebpExif(bytes: Bytes): Bytes {
+  const view = viewOf(bytes);
+  for (
+    let at = 12;
+    at + 8 <= bytes.length;
+    at += 8 + 2 * Math.ceil(view.getUint32(at + 4, true) / 2)
+  ) {
+    if (textAt(bytes, at, 4) === "EXIF") bytes.fill(0x20, at, at + 4);
+  }
+  return bytes;
+}

@@ -2,6 +2,8 @@
 import type { Answer, Job } from "./job";
 
 const IDLE_MS = 3000;
+/** Far longer than the largest picture takes. A stuck decoder must not hold up every later one. */
+const PATIENCE_MS = 180_000;
 
 const idle: Worker[] = [];
 let ending: ReturnType<typeof setTimeout> | undefined;
@@ -9,13 +11,16 @@ let ending: ReturnType<typeof setTimeout> | undefined;
 export function runInWorker(job: Job): Promise<Blob> {
   const worker = idle.pop() ?? new Worker(new URL("./worker.web", window.location.href));
   return new Promise((resolve, reject) => {
+    const waiting = setTimeout(() => fail("The decoder did not answer"), PATIENCE_MS);
     function fail(message: string): void {
+      clearTimeout(waiting);
       worker.terminate();
       reject(new Error(message));
     }
     worker.onerror = () => fail("The decoder could not be started");
     worker.onmessage = ({ data }: MessageEvent<Answer>) => {
       if ("error" in data) return fail(data.error);
+      clearTimeout(waiting);
       idle.push(worker);
       clearTimeout(ending);
       ending = setTimeout(() => idle.splice(0).forEach((each) => each.terminate()), IDLE_MS);

@@ -1,5 +1,7 @@
 import { FOR_THUMBNAIL, isDeep, toBitmap, type Bounds } from "../../formats/bitmap";
-import type { Bytes, Size } from "../../formats/bytes";
+import { firstCorner, isSideways, upright, type Bytes, type Size } from "../../formats/bytes";
+import { readExif } from "../../formats/exif";
+import { hideWebpExif } from "../../formats/webp";
 import { decodeHeic } from "./heic.web";
 import type { Answer, Job } from "./job";
 
@@ -29,13 +31,22 @@ async function decodeScaled({ file, size }: Job, wanted: Size): Promise<VideoFra
   }
 }
 
+/** Browsers disagree about a WebP's Exif orientation, so it is hidden from them and applied here. */
+async function turnOf({ file, mime }: Job): Promise<number> {
+  return mime === "image/webp" ? readExif(await bytesOf(file)).orientation : 1;
+}
+
 async function decode(job: Job, wanted: Size): Promise<ImageBitmap | VideoFrame> {
   if (job.mime === "image/heic") return createImageBitmap(await decodeHeic(job.file));
+  if (job.mime === "image/webp") {
+    return createImageBitmap(new Blob([hideWebpExif(await bytesOf(job.file))]));
+  }
   if (job.mime === "image/jpeg" && "ImageDecoder" in self) return decodeScaled(job, wanted);
   return createImageBitmap(await showable(job, FOR_THUMBNAIL));
 }
 
 async function drawJpeg(job: Job, { width, height }: Size, quality: number): Promise<Blob> {
+  const turn = await turnOf(job);
   const picture = await decode(job, { width, height });
   try {
     const canvas = new OffscreenCanvas(width, height);
@@ -43,16 +54,22 @@ async function drawJpeg(job: Job, { width, height }: Size, quality: number): Pro
     context.fillStyle = "white";
     context.fillRect(0, 0, width, height);
     context.imageSmoothingQuality = "high";
-    context.drawImage(picture, 0, 0, width, height);
+    const { right, bottom } = firstCorner(turn);
+    context.translate(right ? width : 0, bottom ? height : 0);
+    context.scale(right ? -1 : 1, bottom ? -1 : 1);
+    if (isSideways(turn)) context.transform(0, 1, 1, 0, 0, 0);
+    const stored = upright({ width, height }, turn);
+    context.drawImage(picture, 0, 0, stored.width, stored.height);
     return await canvas.convertToBlob({ type: "image/jpeg", quality });
   } finally {
     picture.close();
   }
 }
 
-function run(job: Job): Promise<Blob> {
+async function run(job: Job): Promise<Blob> {
   if (job.thumbnail) return drawJpeg(job, job.thumbnail, 0.8);
-  return job.mime === "image/heic" ? drawJpeg(job, job.size, 0.95) : showable(job, FOR_VIEWING);
+  const needsDrawing = job.mime === "image/heic" || (await turnOf(job)) > 1;
+  return needsDrawing ? drawJpeg(job, job.size, 0.95) : showable(job, FOR_VIEWING);
 }
 
 self.onmessage = async ({ data }: MessageEvent<Job>) => {
