@@ -7,13 +7,26 @@ const PATIENCE_MS = 1000;
 
 export const storageAccess = observable<StorageAccess>(isSecureContext ? "asking" : "insecure");
 
-if (isSecureContext) {
+const LOCK = "archive";
+
+/** Keeps the lock for as long as the page lives. */
+function hold(): Promise<never> {
+  // Settings were read when this tab loaded, and the other tab may have changed them since.
+  if (storageAccess.get() === "otherTab") location.reload();
+  else storageAccess.set("held");
+  return new Promise(() => {});
+}
+
+async function waitForOtherTab(): Promise<void> {
   const waiting = setTimeout(() => storageAccess.set("otherTab"), PATIENCE_MS);
-  void navigator.locks.request("archive", () => {
+  await navigator.locks.request(LOCK, () => {
     clearTimeout(waiting);
-    // Settings were read when this tab loaded, and the other tab may have changed them since.
-    if (storageAccess.get() === "otherTab") location.reload();
-    else storageAccess.set("held");
-    return new Promise<never>(() => {});
+    return hold();
   });
+}
+
+if (isSecureContext) {
+  void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) =>
+    lock ? hold() : waitForOtherTab(),
+  );
 }
