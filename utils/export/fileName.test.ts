@@ -12,6 +12,7 @@ test.each([
   ["", "2027-01-12 21.38.05.jpg"],
   ['Zwiebel, "rot" 10 µm', "2027-01-12 21.38.05 Zwiebel, rot 10 µm.jpg"],
   ["../../etc/passwd", "2027-01-12 21.38.05 .. .. etc passwd.jpg"],
+  ["Slide [2] 10^3", "2027-01-12 21.38.05 Slide 2 10 3.jpg"],
   ["洋葱 表皮...", "2027-01-12 21.38.05 洋葱 表皮.jpg"],
   ["slide\u202Egnp.exe", "2027-01-12 21.38.05 slide gnp.exe.jpg"],
 ])("%j is named for the day where it was taken", (title, name) => {

@@ -3,8 +3,11 @@ import { IMAGE_TYPES, type OriginalFacts } from "../../contract/images";
 
 export type Nameable = Pick<OriginalFacts, "capturedAt" | "mime"> & { title: string };
 
-/** What some file system forbids, and what is invisible or reverses the text around it. */
-const UNSAFE = /[<>:"/\\|?*%\p{Cc}\p{Cf}\p{Cs}\p{Cn}\s]+/gu;
+/**
+ * What some file system forbids, what expo-file-system leaves unescaped though Android's URI parser
+ * rejects it, and what is invisible or reverses the text around it.
+ */
+const UNSAFE = /[<>:"/\\|?*%[\]^\p{Cc}\p{Cf}\p{Cs}\p{Cn}\s]+/gu;
 
 /** Of at most 4 bytes each, which keeps a name under 255 bytes. */
 const TITLE_CHARACTERS = 50;
