@@ -11,11 +11,10 @@ export interface Listener {
 /** The little that differs between SQLite and PostgreSQL. */
 export interface Engine {
   dialect: Dialect;
-  /**
-   * Runs a transaction that no other write overlaps, in any process. Listeners hear the events that
-   * it has put in `events`, if and when it commits.
-   */
-  transact<T>(db: Db, events: ServerEvent[], work: (tx: Db) => Promise<T>): Promise<T>;
+  /** Runs a transaction that no other write overlaps, in any process. */
+  transact(db: Db, work: (tx: Db) => Promise<void>): Promise<void>;
+  /** Call last in a write. Listeners hear the events if and when it commits. */
+  publish(tx: Db, events: ServerEvent[]): Promise<void>;
   /** Resolves once listening, with the way to stop. */
   listen(listener: Listener): Promise<() => Promise<void>>;
 }

@@ -1,4 +1,5 @@
 import { PostgresDialect, sql } from "kysely";
+import { randomUUID } from "node:crypto";
 import type { Client } from "pg";
 import { logError } from "../log";
 import type { Engine } from "./engine";
@@ -15,25 +16,22 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   const pool = new pg.Pool(config);
   // A lost connection also fails its query, but unheard it would end the process.
   pool.on("error", logError).on("connect", (client) => client.on("error", logError));
-  // Writes queue here, so that those waiting for the lock don't take every connection from reads.
-  let writes: Promise<unknown> = Promise.resolve();
 
   return {
     dialect: new PostgresDialect({ pool }),
 
-    transact(db, events, work) {
-      const result = writes.then(() =>
-        db.transaction().execute(async (tx) => {
-          await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(tx);
-          const value = await work(tx);
-          for (const event of events) {
-            await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`.execute(tx);
-          }
-          return value;
-        }),
-      );
-      writes = result.catch(() => undefined);
-      return result;
+    transact: (db, work) =>
+      db.transaction().execute(async (tx) => {
+        await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(tx);
+        await work(tx);
+      }),
+
+    async publish(tx, events) {
+      for (const event of events) {
+        // PostgreSQL would drop an event that repeats another in the same transaction.
+        const payload = JSON.stringify({ event, nonce: randomUUID() });
+        await sql`select pg_notify(${CHANNEL}, ${payload})`.execute(tx);
+      }
     },
 
     async listen(listener) {
@@ -43,7 +41,9 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
       async function connect(): Promise<void> {
         client = new pg.Client(config);
         client.on("error", logError);
-        client.on("notification", ({ payload }) => listener.hear(JSON.parse(String(payload))));
+        client.on("notification", ({ payload }) =>
+          listener.hear(JSON.parse(String(payload)).event),
+        );
         client.once("end", () => {
           listener.missed();
           retry = setTimeout(() => connect().then(listener.missed, logError), RECONNECT_MS);

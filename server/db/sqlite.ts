@@ -1,6 +1,7 @@
 import Database from "better-sqlite3";
 import { sql, SqliteDialect } from "kysely";
 import path from "node:path";
+import type { ServerEvent } from "../live/events";
 import { makeFolder } from "../storage/disk";
 import type { Engine, Listener } from "./engine";
 
@@ -13,23 +14,28 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   database.pragma("foreign_keys = ON");
   database.pragma("secure_delete = ON");
   const listeners = new Set<Listener>();
+  let unheard: ServerEvent[] = [];
 
   return {
     dialect: new SqliteDialect({ database }),
 
     // Kysely's own transactions begin without the lock, and would fail beside a second process.
-    transact: (db, events, work) =>
+    transact: (db, work) =>
       db.connection().execute(async (tx) => {
         await sql`begin immediate`.execute(tx);
         try {
-          const result = await work(tx);
+          await work(tx);
           await sql`commit`.execute(tx);
-          for (const event of events) listeners.forEach((listener) => listener.hear(event));
-          return result;
+          for (const event of unheard) listeners.forEach((listener) => listener.hear(event));
         } finally {
+          unheard = [];
           if (database.inTransaction) await sql`rollback`.execute(tx);
         }
       }),
+
+    async publish(_tx, events) {
+      unheard = unheard.concat(events);
+    },
 
     async listen(listener) {
       listeners.add(listener);

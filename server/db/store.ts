@@ -10,6 +10,7 @@ import { migrate } from "./migrations";
 import { openPostgres } from "./postgres";
 import { openSqlite } from "./sqlite";
 import type { Db, Tables } from "./tables";
+import { createWriteQueue } from "./writeQueue";
 
 /** What a write sets off once it has committed. */
 interface Effects {
@@ -50,17 +51,26 @@ async function numberCommit(db: Db): Promise<number> {
 export async function openStore({ databaseUrl, dataDir }: Settings): Promise<Store> {
   const engine = await (databaseUrl ? openPostgres(databaseUrl) : openSqlite(dataDir));
   const db = new Kysely<Tables>({ dialect: engine.dialect, plugins: [new CamelCasePlugin()] });
-  await engine.transact(db, [], migrate);
+  await engine.transact(db, migrate);
+  const enqueue = createWriteQueue((work) => engine.transact(db, work));
   const listeners: ((effects: Effects) => void)[] = [];
 
   return {
     db,
     async write(work) {
       const effects: Effects = { events: [], followUps: new Set() };
-      const result = await engine.transact(db, effects.events, async (tx) => {
+      const result = await enqueue(async (tx) => {
         const seq = await numberCommit(tx);
         const now = Date.now();
-        return work({ ...effects, db: tx, seq, now, stamp: new Date(now).toISOString() });
+        const value = await work({
+          ...effects,
+          db: tx,
+          seq,
+          now,
+          stamp: new Date(now).toISOString(),
+        });
+        await engine.publish(tx, effects.events);
+        return value;
       });
       for (const listener of listeners) listener(effects);
       return result;

@@ -66,6 +66,19 @@ test.each(["jpeg", "png", "webp", "avif"])(
   },
 );
 
+test("a TIFF reaches members as the same picture, without its position", async () => {
+  const path = `${site.env.DATA_DIR}/located.tif`;
+  await slide().tiff({ compression: "lzw" }).toFile(path);
+  const tool = new ExifTool();
+  await tool
+    .write(path, { GPSLatitude: 51.508972, GPSLongitude: -0.1288 })
+    .finally(() => tool.end());
+  const { memberFile, copy } = await share(fs.readFileSync(path), "image/tiff");
+  expect(memberFile.kind).toBe("withoutPosition");
+  expectNoPosition(copy);
+  expect(await pixels(copy)).toBe(await pixels(path));
+});
+
 test("a file without a position reaches members untouched", async () => {
   const file = await slide()
     .withExif({ IFD0: { Model: "Scope" } })

@@ -33,9 +33,10 @@ export async function openDisk(dataDir: string): Promise<Storage> {
     async keep(key, file) {
       const target = path.join(root, key);
       const folder = path.dirname(target);
-      await Promise.all([syncToDisk(file, "r+"), makeFolder(folder)]);
+      await makeFolder(folder);
       await fs.rename(file, target);
-      await Promise.all([syncFolder(folder), syncFolder(root)]);
+      // No row names the key yet, so these may reach the disk in any order.
+      await Promise.all([syncToDisk(target, "r+"), syncFolder(folder), syncFolder(root)]);
     },
     read: async (key) =>
       (await fs.open(path.join(root, key))).createReadStream({ highWaterMark: BUFFER_BYTES }),
