@@ -7,7 +7,7 @@ import { stayConnected, type LabMessage, type LiveConnection } from "./connectio
 import { failureReporter } from "./failures";
 import type { Mirror, MirrorWatcher } from "./mirror";
 
-export interface FollowListener {
+interface FollowListener {
   onAlert(alert: LabAlert): void;
   /** Someone else may have changed one of the user's images: its notes, or its place in a lab. */
   onOwnImageChanged(): void;
