@@ -2,6 +2,7 @@
 import type { Credentials } from "../../contract/accounts";
 import { measureImages } from "../db/totals";
 import { confirm } from "../device/confirm";
+import { logError } from "../device/errorLog";
 import { newId } from "../device/ids";
 import { counted } from "../wording";
 import { withArchive } from "./handovers";
@@ -37,9 +38,10 @@ export async function settleArchive(arrival: Arrival): Promise<string> {
   const { own, former } = await recognise(arrival);
   const { anonymousId } = registry.get();
   const joining: string[] = [];
-  if (former && (await takesFormer(former, arrival))) joining.push(former.archiveId);
-  if (await askToAdd(anonymousId, "Saved on this device without an account.", backupOn))
+  if (former && (await takesFormer(former, identity))) joining.push(former.archiveId);
+  if (await askToAdd(anonymousId, "Saved on this device without an account.")) {
     joining.push(anonymousId);
+  }
 
   const archiveId = own?.archiveId ?? joining[0] ?? newId();
   const work: Handover[] = joining
@@ -76,22 +78,31 @@ async function recognise({
   return proven?.user.id === user.id ? { own: own ?? proven } : { own, former: proven };
 }
 
-async function takesFormer(former: KnownAccount, arrival: Arrival): Promise<boolean> {
-  const { serverUrl, user } = arrival.identity;
+async function takesFormer(former: KnownAccount, { serverUrl, user }: Identity): Promise<boolean> {
   // The same e-mail under a new id means a reset server. Another e-mail there is another account.
   if (former.serverUrl === serverUrl) return former.user.email === user.email;
   const origin = `${former.user.email} on ${serverName(former.serverUrl)}`;
-  return askToAdd(former.archiveId, `Saved on this device by ${origin}.`, arrival.backupOn);
+  return askToAdd(former.archiveId, `Saved on this device by ${origin}.`);
 }
 
-async function askToAdd(archiveId: string, origin: string, backupOn: boolean): Promise<boolean> {
-  const { count } = await betweenSessions(() =>
-    withArchive(archiveId, ({ db }) => measureImages(db)),
-  );
+/** An archive that will not open stays where it is, and keeps nobody out of their own. */
+async function countImages(archiveId: string): Promise<number> {
+  try {
+    return await betweenSessions(() =>
+      withArchive(archiveId, async ({ db }) => (await measureImages(db)).count),
+    );
+  } catch (error) {
+    logError("Counting the photos on this device", error);
+    return 0;
+  }
+}
+
+async function askToAdd(archiveId: string, origin: string): Promise<boolean> {
+  const count = await countImages(archiveId);
   if (count === 0) return false;
   return confirm({
     title: `Add ${count === 1 ? "this photo" : `these ${counted(count, "photo")}`} to this account?`,
-    message: `${origin} What you add ${backupOn ? "is backed up to" : "moves to"} this account, and what you leave stays where it is.`,
+    message: `${origin} What you add joins this account, and its backup if that is on. What you leave stays where it is.`,
     yes: "Add",
     no: "Leave",
   });

@@ -1,3 +1,5 @@
+import fs from "node:fs";
+import { databasePath } from "expo-sqlite";
 import { Alert } from "react-native";
 import {
   addPhotos,
@@ -62,6 +64,12 @@ describe("photos taken without an account", () => {
     await signIn(SCHOOL, TEACHER);
     expect(await titlesInSession()).toEqual(["Moss", "Onion", "Yeast"]);
     expect(await waiting()).toBe(0);
+  });
+
+  test("keep nobody from signing in if their archive is damaged", async () => {
+    fs.writeFileSync(databasePath(`${registry.get().anonymousId}.db`), "not a database");
+    await createAccount(SCHOOL, TEACHER);
+    expect(await titlesInSession()).toEqual([]);
   });
 });
 
