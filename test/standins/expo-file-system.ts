@@ -171,7 +171,8 @@ export class File extends Entry {
       },
       readBytes(length: number) {
         if (!mode.includes("r")) throw new Error("File opened write-only");
-        const bytes = new Uint8Array(Math.max(Math.min(length, this.size - this.offset), 0));
+        const count = Math.max(Math.min(length, this.size - this.offset), 0);
+        const bytes = new Uint8Array(Buffer.allocUnsafeSlow(count).buffer);
         this.offset += native(() => fs.readSync(fd, bytes, 0, bytes.length, this.offset));
         return bytes;
       },

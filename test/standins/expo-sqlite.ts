@@ -19,12 +19,19 @@ export async function openDatabaseAsync(name: string) {
       throw new Error((error as Error).message);
     }
   };
-  const rows = (sql: string, params: unknown[] = []) =>
-    Array.from(db.prepare(sql).all(bind(params)), (row) => ({ ...(row as object) }));
+  const rows = (statement: Sqlite.Statement, params: unknown[] = []) =>
+    Array.from(statement.all(bind(params)), (row) => ({ ...(row as object) }));
+  /** Statements that were left at a row. */
+  let unread = 0;
+  function exec(sql: string) {
+    if (sql === "COMMIT" && unread > 0) throw new Error("SQL statements in progress");
+    db.exec(sql);
+  }
   return {
-    execAsync: (sql: string) => call(() => void db.exec(sql)),
-    getAllAsync: (sql: string, params?: unknown[]) => call(() => rows(sql, params)),
-    getFirstAsync: (sql: string, params?: unknown[]) => call(() => rows(sql, params)[0] ?? null),
+    execAsync: (sql: string) => call(() => exec(sql)),
+    getAllAsync: (sql: string, params?: unknown[]) => call(() => rows(db.prepare(sql), params)),
+    getFirstAsync: (sql: string, params?: unknown[]) =>
+      call(() => rows(db.prepare(sql), params)[0] ?? null),
     prepareAsync: (sql: string) =>
       call(() => {
         let statement: Sqlite.Statement | null = db.prepare(sql);
@@ -32,7 +39,11 @@ export async function openDatabaseAsync(name: string) {
           executeAsync: (params: unknown[]) =>
             call(() => {
               if (!statement) throw new Error("Access to closed resource");
-              if (statement.reader) throw new Error("SQL statements in progress");
+              if (statement.reader) {
+                const found = rows(statement, params);
+                unread += Math.sign(found.length);
+                return { getAllAsync: async () => ((unread -= Math.sign(found.length)), found) };
+              }
               const { changes, lastInsertRowid } = statement.run(bind(params));
               return { changes, lastInsertRowId: Number(lastInsertRowid) };
             }),

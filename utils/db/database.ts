@@ -3,7 +3,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import pLimit from "p-limit";
 import { migrate } from "./migrate";
 import { MIGRATIONS } from "./migrations";
-import { preparedWrites } from "./preparedWrites";
+import { preparedStatements } from "./prepared";
 import { transact } from "./transact";
 
 export { deleteDatabaseAsync as deleteDatabase } from "expo-sqlite";
@@ -58,7 +58,7 @@ export async function openDatabase(name: string): Promise<Database> {
 
 function takeTurns(connection: SQLiteDatabase): Database {
   const inTurn = pLimit(1);
-  const writes = preparedWrites(connection);
+  const prepared = preparedStatements(connection);
   const listeners = new Set<(topics: Topic[]) => void>();
   const reader: Reader = {
     all: (sql, params = []) => connection.getAllAsync(sql, params),
@@ -72,7 +72,8 @@ function takeTurns(connection: SQLiteDatabase): Database {
       const touched = new Set<Topic>();
       const tx: Transaction = {
         ...reader,
-        run: (sql, params = []) => writes.run(sql, params),
+        all: (sql, params = []) => prepared.all(sql, params),
+        run: (sql, params = []) => prepared.run(sql, params),
         touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
       };
       const result = await inTurn(() => transact(connection, () => work(tx)));
@@ -83,6 +84,6 @@ function takeTurns(connection: SQLiteDatabase): Database {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => inTurn(() => writes.release().finally(() => connection.closeAsync())),
+    close: () => inTurn(() => prepared.release().finally(() => connection.closeAsync())),
   };
 }

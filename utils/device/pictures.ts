@@ -14,7 +14,7 @@ export const DECODERS_AT_ONCE = 2;
 const FOR_VIEWING: Bounds = { edge: 16_384, pixels: VIEWING_PIXELS };
 
 /** These may be see-through, which Android would turn black in a JPEG. */
-const MAY_HAVE_ALPHA = ["image/png", "image/webp", "image/avif"];
+const MAY_HAVE_ALPHA = ["image/png", "image/webp", "image/avif", "image/tiff"];
 
 async function open({ originalPath, mime }: StoredPicture, bounds: Bounds): Promise<OpenUri> {
   if (mime !== "image/tiff" && mime !== "image/png") return openUri(originalPath);
