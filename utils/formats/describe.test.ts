@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { drawQuarters, drawVariants, SIZE, withComment } from "../../test/variants";
-import { describePicture, isCutShort, typeOf } from "./describe";
+import { drawQuarters, drawVariants, SIZE, withComment, writeTiff } from "../../test/variants";
+import { dateOf, isCutShort, sizeOf, typeOf } from "./describe";
 
 let variants;
 beforeAll(async () => void (variants = await drawVariants()));
@@ -13,11 +13,11 @@ test("each variant has its type and displayed size, with or without trailing dat
   for (const { name, mime, bytes } of variants) {
     for (const trailer of ["", "\0".repeat(20), "Edited with a tool that appends its name"]) {
       const file = own(bytes, Buffer.from(trailer));
-      expect([name, typeOf(file), isCutShort(file, mime), describePicture(file, mime)]).toEqual([
+      expect([name, typeOf(file), isCutShort(file, mime), sizeOf(file, mime)]).toEqual([
         name,
         mime,
         false,
-        { ...SIZE, takenAt: null },
+        SIZE,
       ]);
     }
   }
@@ -49,7 +49,7 @@ test("damage anywhere in a header gives an answer and no exception", () =>
           file[atEnd ? file.length - 1 - offset : offset] = value;
         }
         expect(typeof isCutShort(file, mime)).toBe("boolean");
-        const { width = 1, height = 1 } = describePicture(file, mime) ?? {};
+        const { width = 1, height = 1 } = sizeOf(file, mime) ?? {};
         expect(Number.isInteger(width) && Number.isInteger(height)).toBe(true);
       },
     ),
@@ -61,17 +61,22 @@ test.each(["jpeg", "png", "webp", "avif"])("reads the date of a %s file", async 
   const file = own(
     await drawQuarters().withExif({ IFD2 }).toFormat(format, { effort: 1 }).toBuffer(),
   );
-  expect(describePicture(file, typeOf(file)).takenAt).toBe("2024-01-12T21:38:53-08:00");
+  expect(dateOf(file, typeOf(file))).toBe("2024-01-12T21:38:53-08:00");
+});
+
+test("reads the date of a TIFF file", () => {
+  const file = writeTiff([Buffer.alloc(8)], { 36867: [...Buffer.from("2024:01:12 21:38:53\0")] });
+  expect(dateOf(own(file), "image/tiff")).toBe("2024-01-12T21:38:53");
 });
 
 test("finds a JPEG's header behind a megabyte of other segments", async () => {
   const exif = { IFD2: { DateTimeOriginal: "2020:05:06 07:08:09" } };
   let file = await drawQuarters().withExif(exif).jpeg().toBuffer();
   for (let count = 0; count < 16; count++) file = withComment(file, "x".repeat(65_000));
-  expect(describePicture(own(file), "image/jpeg")).toEqual({
-    ...SIZE,
-    takenAt: "2020-05-06T07:08:09",
-  });
+  expect([sizeOf, dateOf].map((read) => read(own(file), "image/jpeg"))).toEqual([
+    SIZE,
+    "2020-05-06T07:08:09",
+  ]);
 });
 
 test("a sound JPEG survives stray bytes and damaged Exif", async () => {
@@ -82,7 +87,7 @@ test("a sound JPEG survives stray bytes and damaged Exif", async () => {
   const next = 4 + sound.readUInt16BE(4);
   const strayed = own(sound.subarray(0, next), Buffer.from([0, 0, 7]), sound.subarray(next));
   for (const file of [strayed, own(sound).fill(0xee, 12, 40)]) {
-    expect([isCutShort(file, "image/jpeg"), describePicture(file, "image/jpeg")]).toMatchObject([
+    expect([isCutShort(file, "image/jpeg"), sizeOf(file, "image/jpeg")]).toMatchObject([
       false,
       SIZE,
     ]);
@@ -117,7 +122,7 @@ test("a HEIC's size is its main picture's, cropped and then turned", () => {
       box("iprp", box("ipco", tile, ...main), uses),
     ),
   );
-  expect(describePicture(file, typeOf(file))).toMatchObject({ width: 3000, height: 4001 });
+  expect(sizeOf(file, typeOf(file))).toMatchObject({ width: 3000, height: 4001 });
 });
 
 test.each([

@@ -5,61 +5,44 @@ import { readExif, tiffDate } from "./exif";
 import { heifSize, isWholeHeif } from "./heif";
 import { isWholeJpeg, jpegSize } from "./jpeg";
 import { isWholePng, pngSize } from "./png";
-import { isWholeTiff, readDirectory } from "./tiff";
+import { isWholeTiff, tiffSize } from "./tiff";
 import { isWholeWebp, webpSize } from "./webp";
-
-export interface Description extends Size {
-  /** The photo's own date, if it has a usable one. */
-  takenAt: string | null;
-}
 
 interface Format {
   /** exifreader's own test misses BigTIFF and animated AVIF, and takes some AVIF for HEIC. */
   signature: RegExp;
   isWhole(bytes: Bytes): boolean;
-  describe(bytes: Bytes): Description;
+  /** As displayed. */
+  size(bytes: Bytes): Size;
 }
 
-/** For the types that Exif turns upright. */
 const turnedByExif =
   (storedSize: (bytes: Bytes) => Size) =>
-  (bytes: Bytes): Description => {
-    const { orientation, takenAt } = readExif(bytes);
-    return { ...upright(storedSize(bytes), orientation), takenAt };
-  };
-
-function describeHeif(bytes: Bytes): Description {
-  return { ...heifSize(bytes), takenAt: readExif(bytes).takenAt };
-}
-
-function describeTiff(bytes: Bytes): Description {
-  const page = readDirectory(bytes);
-  const stored = { width: page.values("width")[0], height: page.values("height")[0] };
-  return { ...upright(stored, page.values("orientation")[0]), takenAt: tiffDate(bytes, page) };
-}
+  (bytes: Bytes): Size =>
+    upright(storedSize(bytes), readExif(bytes).orientation);
 
 const FORMATS: Record<ImageMime, Format> = {
   "image/jpeg": {
     signature: /^\xff\xd8\xff/,
     isWhole: isWholeJpeg,
-    describe: turnedByExif(jpegSize),
+    size: jpegSize,
   },
-  "image/png": { signature: /^\x89PNG\r\n/, isWhole: isWholePng, describe: turnedByExif(pngSize) },
+  "image/png": { signature: /^\x89PNG\r\n/, isWhole: isWholePng, size: turnedByExif(pngSize) },
   "image/webp": {
     signature: /^RIFF[^]{4}WEBP/,
     isWhole: isWholeWebp,
-    describe: turnedByExif(webpSize),
+    size: turnedByExif(webpSize),
   },
-  "image/tiff": { signature: /^(II[*+]\0|MM\0[*+])/, isWhole: isWholeTiff, describe: describeTiff },
+  "image/tiff": { signature: /^(II[*+]\0|MM\0[*+])/, isWhole: isWholeTiff, size: tiffSize },
   "image/avif": {
     signature: /^[^]{4}ftyp(m[is]f1([^]{4})+)?avi[fs]/,
     isWhole: isWholeHeif,
-    describe: describeHeif,
+    size: heifSize,
   },
   "image/heic": {
     signature: /^[^]{4}ftyp(he[iv][cxms]|m[is]f1)/,
     isWhole: isWholeHeif,
-    describe: describeHeif,
+    size: heifSize,
   },
 };
 
@@ -79,16 +62,19 @@ export function isCutShort(bytes: Bytes, mime: ImageMime): boolean {
   }
 }
 
-/** The size as displayed, and the date. Null if the header is too damaged to give a size. */
-export function describePicture(bytes: Bytes, mime: ImageMime): Description | null {
+/** As displayed. Null if the header is too damaged to tell. */
+export function sizeOf(bytes: Bytes, mime: ImageMime): Size | null {
   try {
-    const description = FORMATS[mime].describe(bytes);
-    return [description.width, description.height].every(
-      (side) => Number.isInteger(side) && side > 0,
-    )
-      ? description
+    const size = FORMATS[mime].size(bytes);
+    return [size.width, size.height].every((side) => Number.isInteger(side) && side > 0)
+      ? size
       : null;
   } catch {
     return null;
   }
+}
+
+/** The photo's own date, if it has a usable one. */
+export function dateOf(bytes: Bytes, mime: ImageMime): string | null {
+  return mime === "image/tiff" ? tiffDate(bytes) : readExif(bytes).takenAt;
 }

@@ -2,7 +2,7 @@
 import { load } from "exifreader";
 import type { Bytes } from "./bytes";
 import { photoDate } from "./photoDate";
-import { readDirectory, type Directory } from "./tiff";
+import { readDirectory } from "./tiff";
 
 const WANTED = ["Orientation", "DateTimeOriginal", "OffsetTimeOriginal"];
 
@@ -21,10 +21,10 @@ export function readExif(bytes: Bytes): { orientation: number; takenAt: string |
   }
 }
 
-/** The date is in the page's Exif directory or, if it has none, in its own. */
-export function tiffDate(bytes: Bytes, page: Directory): string | null {
+/** The date is in the first page's Exif directory or, if it has none, in its own. */
+export function tiffDate(bytes: Bytes): string | null {
   try {
-    const exif = readDirectory(bytes, page.values("exif")[0]);
+    const exif = readDirectory(bytes, readDirectory(bytes).values("exif")[0]);
     return photoDate(
       String.fromCharCode(...exif.values("dateTimeOriginal")),
       String.fromCharCode(...exif.values("offsetTimeOriginal")),

@@ -1,5 +1,7 @@
-import { viewOf, type Bytes, type Size } from "./bytes";
+import { textAt, upright, viewOf, type Bytes, type Size } from "./bytes";
+import { readDirectory } from "./tiff";
 
+const EXIF = 0xe1;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 
@@ -11,12 +13,12 @@ const startsFrame = (marker: number): boolean =>
   marker >> 4 === 0xc && ![0xc4, 0xc8, 0xcc].includes(marker);
 
 /** Where the first such marker is, outside any segment, or -1. Like decoders, it skips stray bytes. */
-function findMarker(bytes: Bytes, isWanted: (marker: number) => boolean): number {
+function findMarker(bytes: Bytes, isWanted: (marker: number, at: number) => boolean): number {
   const view = viewOf(bytes);
   let at = 0;
   while (at !== -1) {
     const marker = view.getUint8(at + 1);
-    if (isWanted(marker)) break;
+    if (isWanted(marker, at)) break;
     at = bytes.indexOf(0xff, at + (standsAlone(marker) ? 1 : 2 + view.getUint16(at + 2)));
   }
   return at;
@@ -30,10 +32,28 @@ export function isWholeJpeg(bytes: Bytes): boolean {
   return findMarker(bytes, (marker) => ends.includes(marker)) !== -1;
 }
 
-/** exifreader gives up at stray bytes and at frames other than baseline and progressive. */
+/** Exif is laid out as a TIFF. Reading its one tag keeps a full parse off the path of every shot. */
+function orientationOf(bytes: Bytes): number | undefined {
+  const isExif = (marker: number, at: number): boolean =>
+    marker === EXIF && textAt(bytes, at + 4, 5) === "Exif\0";
+  try {
+    const at = findMarker(
+      bytes,
+      (marker, place) => marker === START_OF_SCAN || isExif(marker, place),
+    );
+    return bytes[at + 1] === EXIF
+      ? readDirectory(bytes.subarray(at + 10)).values("orientation")[0]
+      : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** As displayed. exifreader gives up at stray bytes and at frames other than baseline and progressive. */
 export function jpegSize(bytes: Bytes): Size {
   const at = findMarker(bytes, startsFrame);
   if (at === -1) throw new Error("The JPEG file holds no picture");
   const view = viewOf(bytes);
-  return { width: view.getUint16(at + 7), height: view.getUint16(at + 5) };
+  const stored = { width: view.getUint16(at + 7), height: view.getUint16(at + 5) };
+  return upright(stored, orientationOf(bytes));
 }

@@ -1,5 +1,5 @@
 // The directories of a TIFF or BigTIFF file. Neither exifreader nor UTIF reads the second kind.
-import { viewOf, type Bytes } from "./bytes";
+import { upright, viewOf, type Bytes, type Size } from "./bytes";
 
 const TAGS = {
   width: 256,
@@ -96,4 +96,11 @@ export function isWholeTiff(bytes: Bytes): boolean {
     if (seen.has(page.next)) return true;
     seen.add(page.next);
   }
+}
+
+/** The first page's, as displayed. */
+export function tiffSize(bytes: Bytes): Size {
+  const page = readDirectory(bytes);
+  const stored = { width: page.values("width")[0], height: page.values("height")[0] };
+  return upright(stored, page.values("orientation")[0]);
 }

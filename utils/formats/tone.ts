@@ -4,7 +4,7 @@ import { COLOUR_CHANNELS, type PixelSource, type Samples } from "./pixelSource";
 /** Enough pixels to find the range by. */
 const SURVEYED = 50_000;
 /** The share at each end that may be dead or hot pixels. */
-const OUTLIERS = 0.0005;
+const OUTLIERS = 0.002;
 
 /**
  * The values to show as black and as white. A microscope camera often fills only 12 of 16 bits,

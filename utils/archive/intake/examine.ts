@@ -3,7 +3,7 @@ import { IMAGE_TYPES, type OriginalFacts } from "../../../contract/images";
 import { LIMITS } from "../../../contract/limits";
 import type { IncomingFile } from "../../device/fileTypes";
 import { sha256 } from "../../device/sha256";
-import { describePicture, isCutShort, typeOf } from "../../formats/describe";
+import { dateOf, isCutShort, sizeOf, typeOf } from "../../formats/describe";
 import { formatBytes } from "../../wording";
 import { readClock } from "../capturedAt";
 
@@ -12,6 +12,7 @@ const NOT_AN_IMAGE = `Not a ${TYPE_NAMES.slice(0, -1).join(", ")} or ${TYPE_NAME
 
 /** Rejects with a reason that is fit to show beside the file's name. */
 export async function examine(file: IncomingFile): Promise<OriginalFacts> {
+  const importedAt = readClock();
   if (file.size > LIMITS.originalBytes) {
     throw new Error(`Larger than the limit of ${formatBytes(LIMITS.originalBytes)}`);
   }
@@ -22,21 +23,20 @@ export async function examine(file: IncomingFile): Promise<OriginalFacts> {
   const mime = typeOf(bytes);
   if (!mime) throw new Error(NOT_AN_IMAGE);
 
-  const picture = describePicture(bytes, mime);
-  if (picture && picture.width * picture.height > LIMITS.originalPixels) {
+  const size = sizeOf(bytes, mime);
+  if (size && size.width * size.height > LIMITS.originalPixels) {
     throw new Error(`Larger than the limit of ${LIMITS.originalPixels / 1e6} megapixels`);
   }
   if (isCutShort(bytes, mime)) throw new Error("The file is cut short");
-  if (!picture) throw new Error(`The ${IMAGE_TYPES[mime].name} file is damaged`);
+  if (!size) throw new Error(`The ${IMAGE_TYPES[mime].name} file is damaged`);
 
-  const { width, height, takenAt } = picture;
+  const takenAt = dateOf(bytes, mime);
   return {
-    capturedAt: takenAt ?? readClock(),
+    capturedAt: takenAt ?? importedAt,
     timeSource: takenAt ? "photo" : "import",
     sha256: await sha256(bytes),
     mime,
     bytes: bytes.length,
-    width,
-    height,
+    ...size,
   };
 }

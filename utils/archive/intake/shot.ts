@@ -3,7 +3,7 @@ import { logError, messageOf } from "../../device/errorLog";
 import type { IncomingFile } from "../../device/fileTypes";
 import { newId } from "../../device/ids";
 import { sha256 } from "../../device/sha256";
-import { describePicture, typeOf } from "../../formats/describe";
+import { sizeOf, typeOf } from "../../formats/describe";
 import type { Archive } from "../archive";
 import { originalPathFor } from "../paths";
 import { closeEntry, openEntry, recordImage, type Entry } from "./journal";
@@ -62,7 +62,7 @@ export async function keepShot(archive: Archive, press: Press, photo: IncomingFi
     const moved = photo.keepAs(originalPath).then(() => (isOnDisk = true));
     const [hash] = await Promise.all([sha256(bytes), moved]);
 
-    const { width = 0, height = 0 } = describePicture(bytes, mime) ?? {};
+    const { width = 0, height = 0 } = sizeOf(bytes, mime) ?? {};
     const file = { originalPath, mime, width, height, bytes: bytes.length, sha256: hash };
     await archive.db.write((tx) =>
       recordImage(tx, {
