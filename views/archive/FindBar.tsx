@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** The search field, the filters, and the line with the count and the order. */
-export function FindBar({ query, count, bare }: Props): ReactNode {
+export const FindBar = memo(function FindBar({ query, count, bare }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [sorting, setSorting] = useState(false);
@@ -93,4 +93,4 @@ export function FindBar({ query, count, bare }: Props): ReactNode {
       )}
     </>
   );
-}
+});
