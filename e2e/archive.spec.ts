@@ -96,6 +96,7 @@ test("a selection is collected, deleted and brought back", async ({ openDevice }
   await expect(text(page, "Added 2 images to “Week 1”")).toBeVisible();
   await button(page, "Dismiss").click();
   await button(page, "Clear").click();
+  await expect(tiles(page)).toHaveCount(3);
 
   async function remove(title: string) {
     await button(page, "Select").click();
@@ -106,6 +107,7 @@ test("a selection is collected, deleted and brought back", async ({ openDevice }
   }
   await remove("Slide 2");
   await button(page, "Undo").click();
+  await expect(tiles(page)).toHaveCount(3);
   await remove("Slide 10");
 
   page = await device.restart();
