@@ -16,7 +16,7 @@ const UTILS_LAYERS = [
 const upwards = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
 
-const TESTS = ["**/*.test.{ts,tsx}", "test/**", "e2e/**", "bench/**"];
+const TESTS = ["**/*.test.{ts,tsx}", "test/**", "e2e/**", "bench/**", "scripts/*.ts"];
 const SOURCE = { files: ["**/*.{ts,tsx}"], ignores: TESTS };
 
 module.exports = defineConfig([

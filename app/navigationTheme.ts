@@ -8,6 +8,8 @@ const bold = { fontFamily: "InterBold", fontWeight: "400" } as const;
 
 export const HEADER = {
   headerTitleAlign: "center",
+  // Keeps a long title clear of the back button.
+  headerBackButtonDisplayMode: "default",
   headerTitleStyle: { ...bold, fontSize: 17 },
   headerLeftContainerStyle: { paddingLeft: 4 },
   headerRightContainerStyle: { paddingRight: 8 },

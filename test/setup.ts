@@ -13,5 +13,12 @@ for (const file of fs.readdirSync(folder, { recursive: true, encoding: "utf8" })
   if (name) jest.doMock(name, () => jest.requireActual(path.join(folder, file)));
 }
 
+// The app runs here on real files, sockets and timers, whose updates no act() can wrap.
+const EXPECTED = /not wrapped in act|^InteractionManager has been deprecated/;
+for (const level of ["error", "warn"] as const) {
+  const print = console[level];
+  console[level] = (...args) => void (EXPECTED.test(String(args[0])) || print(...args));
+}
+
 fc.configureGlobal({ seed: 1 });
 configure({ asyncUtilTimeout: 15_000 });

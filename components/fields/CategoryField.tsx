@@ -23,14 +23,14 @@ export function CategoryField(): ReactNode {
     if (gone) void setValue(null);
   }, [gone, setValue]);
 
-  const label = category?.name ?? UNCATEGORISED;
+  const label = value === null ? UNCATEGORISED : (category?.name ?? "…");
   return (
     <Field label="Category">
       <XStack>
         <Chip
           label={label}
           aria-label={`Category: ${label}`}
-          tone={category ? "peach" : "grey"}
+          tone={value === null ? "grey" : "peach"}
           endIcon="chevron-down"
           onPress={() => setPicking(true)}
         />

@@ -1,11 +1,11 @@
 import { FormikProvider, useFormik } from "formik";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
-import { ErrorText } from "../../components/ErrorText";
 import { CategoryField } from "../../components/fields/CategoryField";
 import { MagnificationField } from "../../components/fields/MagnificationField";
 import { SpecimenField } from "../../components/fields/SpecimenField";
 import { TagsField } from "../../components/fields/TagsField";
+import { FormError } from "../../components/FormError";
 import { Sheet } from "../../components/Sheet";
 import { TextField } from "../../components/TextField";
 import { useAction } from "../../hooks/useAction";
@@ -42,8 +42,6 @@ export function EditSheet({
     if (!form.dirty || (await confirmDiscard())) onClose();
   }
 
-  const refused =
-    form.submitCount > 0 && !form.isValid ? "Correct the marked field first." : undefined;
   return (
     <FormikProvider value={form}>
       <Sheet
@@ -51,7 +49,7 @@ export function EditSheet({
         onClose={close}
         footer={
           <>
-            <ErrorText message={save.error ?? refused} />
+            <FormError failure={save.error} />
             <Button tone="green" label="Save" busy={save.busy} onPress={form.submitForm} />
           </>
         }

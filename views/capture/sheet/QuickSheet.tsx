@@ -3,11 +3,11 @@ import { FormikProvider, useFormik } from "formik";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { XStack } from "tamagui";
 import { Button } from "../../../components/Button";
-import { ErrorText } from "../../../components/ErrorText";
 import { CategoryField } from "../../../components/fields/CategoryField";
 import { MagnificationField } from "../../../components/fields/MagnificationField";
 import { SpecimenField } from "../../../components/fields/SpecimenField";
 import { TagsField } from "../../../components/fields/TagsField";
+import { FormError } from "../../../components/FormError";
 import { Icon } from "../../../components/Icon";
 import { LabField } from "../../../components/LabField";
 import { Sheet } from "../../../components/Sheet";
@@ -72,16 +72,8 @@ export function QuickSheet(props: Props): ReactNode {
         from === "shutter"
           ? "It is deleted from your archive for good."
           : "Only the copies in your archive are deleted.";
-      if (
-        !(await confirm({
-          title: `Discard ${these}?`,
-          message,
-          yes: "Discard",
-          no: "Keep",
-          destructive: true,
-        }))
-      )
-        return;
+      const question = { title: `Discard ${these}?`, message, yes: "Discard", no: "Keep" };
+      if (!(await confirm({ ...question, destructive: true }))) return;
       await discardImages(archive, ids);
       onDone("discarded");
     },
@@ -108,9 +100,6 @@ export function QuickSheet(props: Props): ReactNode {
 
   if (!visible) return null;
   const title = from === "shutter" ? "New shot" : `Details for ${counted(ids.length, "image")}`;
-  // The field in error may be scrolled out of sight.
-  const unfit =
-    form.submitCount > 0 && !form.isValid ? "Correct the field marked above." : undefined;
   return (
     <FormikProvider value={form}>
       <Sheet
@@ -118,7 +107,7 @@ export function QuickSheet(props: Props): ReactNode {
         onClose={() => void close()}
         footer={
           <>
-            <ErrorText message={unfit ?? save.error ?? discard.error} />
+            <FormError failure={save.error ?? discard.error} />
             <XStack gap="$2" flexWrap="wrap">
               <Button bare tone="red" label="Discard" disabled={save.busy} onPress={discard.run} />
               <Button grow label="Save & view" onPress={() => save.run(true)} />
