@@ -101,6 +101,21 @@ test("a fast clock does not win over an edit that really came later", async () =
   expect((await device.image(id)).title).toBe("A second later");
 });
 
+test("a fast clock does not hide an edit that is read before its own is answered", async () => {
+  const { server, id, device, other } = await twoDevices();
+  const letThrough = holdAnswer(server, "patchImage");
+  const now = Date.now();
+  jest.setSystemTime(now + 86_400_000);
+  await editImages(device.archive, [id], { title: "From tomorrow" });
+  jest.setSystemTime(now);
+  await pass(1000);
+  await editImages(other.archive, [id], { title: "A second later" });
+  await pass();
+  await device.pull();
+  await letThrough();
+  expect((await device.image(id)).title).toBe("A second later");
+});
+
 test("a delete wins over an edit, and removes the other device's files", async () => {
   const { id, device, other } = await twoDevices();
   const path = await ensureOriginal(other.workspace, id);

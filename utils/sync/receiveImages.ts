@@ -25,7 +25,7 @@ import {
 } from "../db/serverCopies";
 import { confirmLabels } from "../db/serverLabels";
 import { labelsNamedBy, outgoing } from "./outgoing";
-import { addsTo, reconcile, sameState } from "./reconcile";
+import { addsTo, reconcile, sameState, wentBack } from "./reconcile";
 
 const NO_FILES = { originalPath: null, thumbPath: null, thumbState: "remote" } as const;
 
@@ -95,7 +95,10 @@ export async function receiveAnswer(
   const copy = copyOf(remote, merged);
   copy.remoteKey ??= local.remoteKey;
   copy.hasThumb ||= (await readImageCopy(tx, id)).hasThumb;
-  await confirmImages(tx, [copy]);
+  // Changes that were read while a stamp stood in the future lost to it, so ask once more.
+  const askAgain = wentBack(local, merged);
+  await confirmImages(tx, [{ ...copy, behind: copy.behind || askAgain }]);
+  if (askAgain) await addRecordOps(tx, among([id]));
   await settleOps(tx, [id]);
 }
 

@@ -26,7 +26,7 @@ export async function storeLive(tx: Transaction, label: LabelRecord): Promise<vo
   }
 }
 
-/** Takes the stamps that the server gave to what was sent. All else comes with the next changes. */
+/** Takes the stamps that the server gave to what was sent. A merge comes with the next changes. */
 export async function receiveLabelAnswer(
   tx: Transaction,
   answer: LabelRecord,
@@ -40,8 +40,12 @@ export async function receiveLabelAnswer(
     if (taken) stamps[key] = answer.stamps[key] ?? stamps[key];
   }
   const restamped = { ...local, stamps };
-  if (!sameFields(local, restamped)) await storeLive(tx, restamped);
-  await confirmLabels(tx, [{ id: sent.id, name: sent.name, behind: !sameFields(local, sent) }]);
+  const merged = isLive(answer) ? mergeLabel(restamped, answer) : restamped;
+  if (!sameFields(local, merged)) await storeLive(tx, merged);
+  // Changes that were read while a stamp stood in the future lost to it, so ask once more.
+  const askAgain = FIELDS.some((key) => (stamps[key] ?? "") < (local.stamps[key] ?? ""));
+  const behind = askAgain || !sameFields(local, sent);
+  await confirmLabels(tx, [{ id: sent.id, name: sent.name, behind }]);
 }
 
 /** Resolves to whether one of them comes late: an image that named it was stored without it. */

@@ -36,3 +36,12 @@ export function reconcile<Image extends ImageState>(
   const links = local.links.filter(({ labelId, updatedAt }) => sentAt.get(labelId) !== updatedAt);
   return mergeImage({ ...local, stamps, links }, editFrom(remote));
 }
+
+/** Whether any stamp is earlier than it was, as after the server has pulled one back. */
+export function wentBack(before: ImageState, after: ImageState): boolean {
+  const linkedAt = new Map(before.links.map(({ labelId, updatedAt }) => [labelId, updatedAt]));
+  return (
+    IMAGE_FIELDS.some((name) => (after.stamps[name] ?? "") < (before.stamps[name] ?? "")) ||
+    after.links.some(({ labelId, updatedAt }) => updatedAt < (linkedAt.get(labelId) ?? ""))
+  );
+}

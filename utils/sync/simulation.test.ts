@@ -58,15 +58,17 @@ async function simulate(seed: number) {
   const devices = [await Device.open(api), await Device.open(api), await Device.open(api)];
   const originals = new Map<string, string>();
 
+  let restarts = 0;
   const inFlight: (() => unknown)[] = [];
   server.network = (_call, deliver) =>
     new Promise((resolve, reject) => {
       const lose = () => reject(new ApiError(null));
       const stray = () => deliver().catch(() => {});
       const answer = async () => {
-        const outcome = deliver();
+        const [outcome, run] = [deliver(), restarts];
         await outcome.catch(() => {});
-        inFlight.push(random() < 0.1 ? lose : () => resolve(outcome));
+        // No connection outlives the server that answered on it.
+        inFlight.push(random() < 0.1 ? lose : () => (run === restarts ? resolve(outcome) : lose()));
       };
       if (random() < 0.1) inFlight.push(stray);
       inFlight.push(random() < 0.08 ? lose : answer);
@@ -124,8 +126,10 @@ async function simulate(seed: number) {
     const event = random();
     if (event < 0.02) await device.stop().then(() => device.start());
     else if (event < 0.03) restoreServer = server.snapshot();
-    else if (event < 0.04 && seed % 2 === 1) restoreServer();
-    else if (event < 0.3) device.refresh();
+    else if (event < 0.04 && seed % 2 === 1) {
+      restarts++;
+      restoreServer();
+    } else if (event < 0.3) device.refresh();
     await pass(pick([1, 500, 6000]));
     for (let turns = random() * 10; turns > 1 && inFlight.length > 0; turns--) {
       await inFlight.splice(Math.floor(random() * inFlight.length), 1)[0]();
