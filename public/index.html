@@ -25,6 +25,10 @@
       button {
         text-align: inherit;
       }
+      :focus-visible {
+        outline: 2px solid #2f95dc;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>
