@@ -1,25 +1,22 @@
-import { deleteImages, finishDeleting, undoDelete } from "../utils/archive/deletion";
+import { session } from "../utils/account/session";
+import { deleteImages } from "../utils/archive/deletion";
+import { offerUndo } from "../utils/archive/undo";
 import { confirm } from "../utils/device/confirm";
-import { logError } from "../utils/device/errorLog";
-import { notice, showNotice } from "../utils/device/notices";
 import { counted } from "../utils/wording";
 import { useAction, type Action } from "./useAction";
 import { useWorkspace } from "./useStore";
 
-const UNDO_MS = 10_000;
-
 /** Asks, hides the images and offers Undo. The deletion is final once that offer has run out. */
 export function useDeleteImages(): Action<[ids: string[], onDeleted?: () => void]> {
-  const { archive, account } = useWorkspace();
-  const undo = useAction("Undoing a deletion", (ids: string[]) => undoDelete(archive, ids));
+  const { archive } = useWorkspace();
 
   return useAction("Deleting images", async (ids: string[], onDeleted?: () => void) => {
     const one = ids.length === 1;
+    // An account that is working without its server tells it of the deletion on reconnecting.
+    const places = session.get()?.identity ? "this device, your backup and any lab" : "this device";
     const agreed = await confirm({
       title: one ? "Delete this image?" : `Delete ${counted(ids.length, "image")}?`,
-      message: `${one ? "The original goes" : "The originals go"} from this device${
-        account ? ", your backup and any lab" : ""
-      }.`,
+      message: `${one ? "The original goes" : "The originals go"} from ${places}.`,
       yes: "Delete",
       destructive: true,
     });
@@ -27,19 +24,6 @@ export function useDeleteImages(): Action<[ids: string[], onDeleted?: () => void
 
     await deleteImages(archive, ids);
     onDeleted?.();
-    const finish = setTimeout(() => {
-      if (notice.get() === offer) notice.set(null);
-      finishDeleting(archive, ids).catch((error: unknown) => logError("Deleting images", error));
-    }, UNDO_MS);
-    const onPress = (): void => {
-      clearTimeout(finish);
-      void undo.run(ids);
-    };
-    const offer = {
-      text: `Deleted ${counted(ids.length, "image")}`,
-      action: { label: "Undo", onPress },
-      durationMs: UNDO_MS,
-    };
-    showNotice(offer);
+    offerUndo(archive, ids);
   });
 }

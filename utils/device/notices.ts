@@ -1,4 +1,4 @@
-// The one short message shown over the screen.
+// Short messages shown over the screen.
 import { observable } from "./observable";
 
 export interface Notice {
@@ -12,6 +12,9 @@ export interface Notice {
 }
 
 export const notice = observable<Notice | null>(null);
+
+/** It has a place of its own, so that no other notice pushes it aside. */
+export const undoOffer = observable<Notice | null>(null);
 
 export function showNotice(next: Notice): void {
   notice.set(next);

@@ -46,10 +46,10 @@ export async function catchUpWith(workspace: Workspace, target: AlertTarget): Pr
 
 let stopWaiting: (() => void) | undefined;
 
-/** A notice that offers Undo or reports a failure must not be pushed aside. */
+/** A notice that offers an action or reports a failure must not be pushed aside. */
 function mayShow(): boolean {
   const { atTop, failure, action } = notice.get() ?? {};
-  return atTop || !(failure || action);
+  return !failure && (atTop || !action);
 }
 
 export function showAlert({ title, body, target }: LabAlert): void {

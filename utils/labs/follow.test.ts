@@ -96,12 +96,12 @@ test("a new role, the owner's notes and a removal all reach the device", async (
   await waitFor(async () => expect(await readLabs(db)).toEqual([]));
 });
 
-test("an alert waits for Undo to go, shows once, and ends with the session", () => {
+test("an alert waits for a failure to be read, shows once, and ends with the session", () => {
   const alert = (body) => showAlert({ title: "Year 9", body, target: {} });
-  showNotice({ text: "Deleted", action: { label: "Undo", onPress() {} } });
+  showNotice({ text: "The shot was not saved", failure: true, atTop: true });
   alert("First");
   alert("Second");
-  expect(notice.get().text).toBe("Deleted");
+  expect(notice.get().text).toBe("The shot was not saved");
   notice.set(null);
   expect(notice.get().text).toBe("Second · Year 9");
   notice.set(null);

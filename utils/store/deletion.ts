@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import { finishDeleting, removeDiscardedFiles } from "../archive/deletion";
+import { endUndo } from "../archive/undo";
 import { logError } from "../device/errorLog";
 import type { BackgroundTask } from "./store";
 
@@ -20,6 +21,6 @@ export const finishDeletions: BackgroundTask = (_dispatch, _getState, { archive 
   return () => {
     unsubscribe();
     stopping.abort();
-    return inTurn(() => {});
+    return inTurn(() => endUndo(archive));
   };
 };
