@@ -9,6 +9,7 @@ import type { Archive } from "../archive";
 import { originalPathFor } from "../paths";
 import { examine } from "./examine";
 import { abandonEntry, closeEntry, openEntry, recordImage } from "./journal";
+import { replenish } from "./replenish";
 import { isDiskFull, readSpace } from "./space";
 import { underWay } from "./underWay";
 
@@ -91,7 +92,11 @@ async function importFile(archive: Archive, file: IncomingFile): Promise<Outcome
 }
 
 async function store(archive: Archive, file: IncomingFile, facts: OriginalFacts): Promise<Outcome> {
-  if (await findByHash(archive.db, facts.sha256)) return "duplicate";
+  const twin = await findByHash(archive.db, facts.sha256);
+  if (twin) {
+    await replenish(archive, twin, file);
+    return "duplicate";
+  }
   if ((await readSpace()).level === "full") return { name: file.name, reason: NO_ROOM };
 
   const id = newId();

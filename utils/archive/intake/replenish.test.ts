@@ -1,0 +1,22 @@
+import fs from "node:fs";
+import { addImage, archiveForEachTest } from "../../../test/archive";
+import { allImages, hashOf, importPicked, storedPath } from "../../../test/intake";
+import { drawSlide } from "../../../test/pictures";
+import { checkOriginal } from "../original";
+
+const archive = archiveForEachTest();
+
+test("importing a good copy gives an image its lost or damaged original back", async () => {
+  const bytes = await drawSlide().jpeg().toBuffer();
+  await addImage(archive, { sha256: hashOf(bytes), bytes: bytes.length, thumbState: "remote" });
+  const [{ capturedAt }] = await allImages(archive);
+
+  for (const harm of [(file) => fs.appendFileSync(file, "x"), fs.rmSync, () => {}]) {
+    const result = await importPicked(archive, { "copy.jpg": bytes });
+    expect(result).toEqual({ imported: [], duplicates: 1, refused: [] });
+    const images = await allImages(archive);
+    expect(images).toMatchObject([{ capturedAt, thumbState: "due" }]);
+    expect(await checkOriginal(images[0])).toBe("intact");
+    harm(storedPath(images[0].originalPath));
+  }
+});
