@@ -1,14 +1,12 @@
 // Text that saves itself as it is typed. Until it has, it is also kept on the device, so that
 // neither leaving the screen, a failed save nor the app's end loses it.
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { keepUnsaved, readUnsaved, unsavedText } from "../utils/archive/unsavedText";
 import { messageOf } from "../utils/device/errorLog";
-import { setting } from "../utils/device/settings";
 import { useObservable } from "./useObservable";
 import { useWorkspace } from "./useStore";
 
 const PAUSE_MS = 400;
-
-const unsaved = setting<Record<string, string | undefined>>("unsavedText", {});
 
 export interface Draft {
   text: string;
@@ -25,9 +23,9 @@ export function useDraft(
   stored: string,
   store: (text: string) => Promise<void>,
 ): Draft {
-  const key = `${useWorkspace().archive.id} ${name}`;
-  const draft = useObservable(unsaved)[key];
-  const keep = (text: string | undefined): void => unsaved.set({ ...unsaved.get(), [key]: text });
+  const { id } = useWorkspace().archive;
+  const draft = useObservable(unsavedText)[id]?.[name];
+  const keep = (text: string | undefined): void => keepUnsaved(id, name, text);
   // A draft from an earlier visit waits to be asked for: the stored text may be newer.
   const [problem, setProblem] = useState(draft === undefined ? undefined : "Not saved yet.");
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -43,13 +41,13 @@ export function useDraft(
   async function save(): Promise<void> {
     clearTimeout(pause.current);
     pause.current = undefined;
-    const text = unsaved.get()[key];
+    const text = readUnsaved(id, name);
     if (text === undefined) return;
     try {
       await store(text);
       setSaved(text);
       setProblem(undefined);
-      if (unsaved.get()[key] === text) keep(undefined);
+      if (readUnsaved(id, name) === text) keep(undefined);
     } catch (error) {
       setProblem(`Not saved. ${messageOf(error)}`);
     }

@@ -2,6 +2,7 @@
 import { checkOriginal } from "../archive/original";
 import { EVERYTHING } from "../db/archiveQuery";
 import { matchingIds } from "../db/search";
+import { errorLog } from "../device/errorLog";
 import { fileName } from "../export/fileName";
 import { visitOriginals } from "../export/originals";
 import { pullChanges } from "../sync/pull";
@@ -26,6 +27,7 @@ export async function deleteAccount(
   if (signal.aborted) return;
   await workspace.account.api.deleteAccount();
 
+  errorLog.set([]);
   showSignIn({
     reason: keepPhotos
       ? "Your account is deleted. Start without an account to find your photos."

@@ -1,6 +1,7 @@
 // Carries out what was decided about archives. Every step can be repeated after a crash.
 import { forgetArchive, openArchive, type Archive } from "../archive/archive";
 import { removeDiscardedFiles } from "../archive/deletion";
+import { passOnUnsaved } from "../archive/unsavedText";
 import { EVERYTHING } from "../db/archiveQuery";
 import { eraseImages, hiddenIds } from "../db/deletion";
 import { leaveLabs } from "../db/leaveLabs";
@@ -54,6 +55,7 @@ async function carryOut(handover: Handover): Promise<void> {
   });
   // After a merge the folder still holds files, which are now the other archive's.
   if (handover.kind === "erase") await removeFolder(archiveId);
+  passOnUnsaved(archiveId, handover.kind === "merge" ? handover.into : undefined);
   await forgetArchive(archiveId);
 }
 
