@@ -14,7 +14,7 @@ export function LabField({ name }: { name: string }): ReactNode {
   const labs = usePostableLabs();
   const lab = useLab(value);
 
-  // A target carried over from the last shot may be a lab that the user can no longer post in.
+  // The user can lose the right to post there while the form is open.
   const closed = value !== null && lab !== undefined && !can(lab?.role ?? null, "post");
   useEffect(() => {
     if (closed) void setValue(null);

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -22,10 +23,13 @@ interface Props {
 export function Sheet(props: PropsWithChildren<Props>): ReactNode {
   const { title, onClose, footer, list, children } = props;
   const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
   const { scrim } = usePalette();
   const { scrollProps, content } = useFocusedFieldInView();
   return (
     <Modal
+      // A notification can open another screen over this one. What was typed waits for the return.
+      visible={focused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { drawSlide } from "../test/pictures";
+import { hasSamples, samplePath } from "../test/samples";
 import { importFiles } from "./support/capture";
 import { capturedAt, goBack, openImage, recordedHash, shareOriginal } from "./support/detail";
 import { expect, test } from "./support/fixtures";
@@ -142,3 +143,47 @@ test("deleting asks first and can be undone", async ({ openDevice }) => {
   await button(page, "Check original").click();
   await expect(text(page, /^Intact/)).toBeVisible();
 });
+
+test("a swipe steps to the next image", async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await openWith(page, [await slide(1), await slide(2)]);
+  await expect(button(page, "Next image")).toBeVisible();
+  await expect(async () => {
+    await page.mouse.move(320, 200);
+    await page.mouse.down();
+    await page.mouse.move(60, 200, { steps: 3 });
+    await page.mouse.up();
+    await expect(capturedAt(page)).toContainText("1 Mar", { timeout: 1000 });
+  }).toPass();
+});
+
+for (const timezoneId of ["Asia/Singapore", "America/Los_Angeles"]) {
+  test(`imports keep their own clock time, or say that they had none, in ${timezoneId}`, async ({
+    openDevice,
+  }) => {
+    test.skip(!hasSamples, "SAMPLES_DIR is not set");
+    const undated = [
+      "zero-date-progressive",
+      "no-exif",
+      "date-time-only",
+      "onion-eyepiece-centred",
+    ];
+    const { page } = await openDevice({ timezoneId, camera: "none" });
+    await startWithoutAccount(page);
+    await page.clock.setFixedTime("2027-03-01T12:00:00Z");
+    await importFiles(
+      page,
+      [...undated, "blood-eyepiece-samsung-1"].map((name) => samplePath(`${name}.jpg`)),
+    );
+
+    for (const place of undated.keys()) {
+      await openImage(page, place);
+      await expect(capturedAt(page)).toHaveText(/^1 Mar 2027, (20:00:00 \+|04:00:00 -)08:00$/);
+      await expect(text(page, /^Import time/)).toBeVisible();
+      await goBack(page);
+    }
+    await openImage(page, undated.length);
+    await expect(capturedAt(page)).toHaveText("8 Aug 2024, 19:29:35");
+    await expect(text(page, /^The photo's own date/)).toBeVisible();
+  });
+}

@@ -39,9 +39,16 @@ export function useShownImage(id: string): Reading {
   const own = archived.currentData;
   const posted = mirrored.currentData;
   const lab = useLab((own ?? posted)?.labId ?? null) ?? null;
-  const rights = imageRights({ role: lab?.role ?? null, isAuthor: Boolean(own) });
+  const me = session.get()?.identity?.user;
+  // The feed can bring one of the user's own images before their archive has it. Until then it is
+  // only read, since "taking it out of the lab" would be its author's deletion, with no Undo.
+  const awaited = !own && posted?.ownerId === me?.id;
+  const rights = imageRights({
+    role: awaited ? "viewer" : (lab?.role ?? null),
+    isAuthor: Boolean(own),
+  });
 
-  const authorName = session.get()?.identity?.user.displayName ?? "You";
+  const authorName = me?.displayName ?? "You";
   const image = own
     ? { ...own, own, lab, rights, authorName, tagNames: own.tags.map(({ name }) => name) }
     : posted && { ...posted, posted, lab, rights };

@@ -1,4 +1,4 @@
-// Numbers as the screens write them.
+// Numbers and names as the screens write them.
 
 /** "1 image", "2,400 images". */
 export function counted(count: number, one: string, many = `${one}s`): string {
@@ -13,4 +13,11 @@ export function formatBytes(bytes: number): string {
   const rounded = Number(bytes.toPrecision(3));
   const power = Math.min(Math.floor(Math.log10(rounded) / 3), UNITS.length);
   return `${Number((rounded / 1000 ** power).toFixed(1))} ${UNITS[power - 1]}`;
+}
+
+export const UNTITLED = "Untitled";
+
+/** What a list calls an image. */
+export function nameOfImage({ title, specimen }: { title: string; specimen: string }): string {
+  return title || specimen || UNTITLED;
 }

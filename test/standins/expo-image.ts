@@ -6,3 +6,5 @@ export const Image = (props: object) => createElement(View, props);
 
 Image.loadAsync = async ({ uri }: { uri: string }, { maxWidth }: { maxWidth?: number } = {}) =>
   nativeObject(await decodeOnPhone(uri, maxWidth));
+
+Image.clearDiskCache = async () => true;

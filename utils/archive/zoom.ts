@@ -1,10 +1,5 @@
 // The geometry of zooming into an image that is centred in its frame.
-import type { Size } from "../formats/bytes";
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Size } from "../formats/geometry";
 
 export interface Zoom {
   scale: number;

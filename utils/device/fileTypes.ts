@@ -1,5 +1,6 @@
 import type { ImageMime } from "../../contract/images";
-import type { Bytes, Size } from "../formats/bytes";
+import type { Bytes } from "../formats/bytes";
+import type { Size } from "../formats/geometry";
 
 export type { Bytes };
 

@@ -1,13 +1,14 @@
 // Showing originals on a phone: through the platform's decoders wherever they do the job.
 import { File } from "expo-file-system";
-import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
 import { FOR_THUMBNAIL, isDeep, toBitmap, type Bounds } from "../formats/bitmap";
-import type { Bytes, Size } from "../formats/bytes";
+import type { Bytes } from "../formats/bytes";
+import type { Size } from "../formats/geometry";
 import type { OpenUri, StoredPicture } from "./fileTypes";
 import { openUri, readFile, scratchFile } from "./files";
 import { VIEWING_PIXELS } from "./reducedEdge";
+import { loadScaled } from "./scaledImage";
 
 export const DECODERS_AT_ONCE = 2;
 
@@ -45,7 +46,7 @@ export async function drawThumbnail(picture: StoredPicture, size: Size): Promise
     const { uri } = hold(await open(picture, FOR_THUMBNAIL));
     // Given a URI, the manipulator would decode at full size.
     const edge = Math.max(size.width, size.height);
-    const scaled = hold(await Image.loadAsync({ uri }, { maxWidth: edge, maxHeight: edge }));
+    const scaled = hold(await loadScaled(uri, edge));
     // On Android it cannot take an animation from memory.
     const context = hold(ImageManipulator.manipulate(scaled.isAnimated ? uri : scaled));
     const image = hold(await context.resize(size).renderAsync());

@@ -1,6 +1,7 @@
 // Showing originals in a browser.
 import { isDeep } from "../formats/bitmap";
-import type { Bytes, Size } from "../formats/bytes";
+import type { Bytes } from "../formats/bytes";
+import type { Size } from "../formats/geometry";
 import { runInWorker } from "./decoder/pool.web";
 import type { OpenUri, StoredPicture } from "./fileTypes";
 import { blobAt, blobUri, openUri, readFile } from "./files.web";

@@ -1,4 +1,4 @@
-import type { Size } from "../formats/bytes";
+import type { Size } from "../formats/geometry";
 
 /** Android refuses to draw a bitmap over 100 MB. */
 export const VIEWING_PIXELS = 24_000_000;

@@ -1,7 +1,8 @@
 // Pictures that a platform cannot show, redrawn as a BMP: every platform reads one, and writing it
 // takes no compression, which JavaScript on a phone is too slow for.
 import type { ImageMime } from "../../contract/images";
-import { firstCorner, upright, viewOf, type Bytes, type Size } from "./bytes";
+import { viewOf, type Bytes } from "./bytes";
+import { firstCorner, upright, type Size } from "./geometry";
 import { COLOUR_CHANNELS, type PixelSource, type Samples } from "./pixelSource";
 import { pngPixels } from "./pngPixels";
 import { readDirectory } from "./tiff";

@@ -1,10 +1,5 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 /** Reading past the end throws a RangeError, which is how a cut-short file often shows itself. */
 export function viewOf(bytes: Bytes): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -13,16 +8,4 @@ export function viewOf(bytes: Bytes): DataView {
 /** One character a byte, for signatures and the names of chunks. */
 export function textAt(bytes: Bytes, start: number, length: number): string {
   return String.fromCharCode(...bytes.subarray(start, start + length));
-}
-
-/** Exif orientations 5 to 8 store the picture on its side. */
-export const isSideways = (orientation: number): boolean => orientation >= 5 && orientation <= 8;
-
-export function upright({ width, height }: Size, orientation = 1): Size {
-  return isSideways(orientation) ? { width: height, height: width } : { width, height };
-}
-
-/** At which sides of the upright picture an orientation puts the first stored pixel. */
-export function firstCorner(orientation: number): { right: boolean; bottom: boolean } {
-  return { right: [2, 3, 6, 7].includes(orientation), bottom: [3, 4, 7, 8].includes(orientation) };
 }

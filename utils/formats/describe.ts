@@ -1,6 +1,7 @@
 // What a file's own bytes say about it. Its name says nothing.
 import type { ImageMime } from "../../contract/images";
-import { textAt, upright, type Bytes, type Size } from "./bytes";
+import { textAt, type Bytes } from "./bytes";
+import { upright, type Size } from "./geometry";
 import { readExif, tiffDate } from "./exif";
 import { heifSize, isWholeHeif } from "./heif";
 import { isWholeJpeg, jpegSize } from "./jpeg";

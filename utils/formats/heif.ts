@@ -1,6 +1,7 @@
 // HEIC and AVIF, which share one container (ISO/IEC 23008-12).
 import { LIMITS } from "../../contract/limits";
-import { textAt, viewOf, type Bytes, type Size } from "./bytes";
+import { textAt, viewOf, type Bytes } from "./bytes";
+import type { Size } from "./geometry";
 
 interface Box {
   type: string;

@@ -1,4 +1,5 @@
-import { textAt, upright, viewOf, type Bytes, type Size } from "./bytes";
+import { textAt, viewOf, type Bytes } from "./bytes";
+import { upright, type Size } from "./geometry";
 import { readDirectory } from "./tiff";
 
 const EXIF = 0xe1;

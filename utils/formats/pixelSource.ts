@@ -1,5 +1,6 @@
 // What a decoder in JavaScript gives: rows of raw samples, so that no whole picture is ever held.
-import type { Bytes, Size } from "./bytes";
+import type { Bytes } from "./bytes";
+import type { Size } from "./geometry";
 
 export type SampleArray =
   | Uint8ArrayConstructor

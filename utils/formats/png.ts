@@ -1,4 +1,5 @@
-import { textAt, viewOf, type Bytes, type Size } from "./bytes";
+import { textAt, viewOf, type Bytes } from "./bytes";
+import type { Size } from "./geometry";
 
 /** Length, type and checksum. */
 const FRAME = 12;

@@ -1,5 +1,6 @@
 // The directories of a TIFF or BigTIFF file. Neither exifreader nor UTIF reads the second kind.
-import { upright, viewOf, type Bytes, type Size } from "./bytes";
+import { viewOf, type Bytes } from "./bytes";
+import { upright, type Size } from "./geometry";
 
 const TAGS = {
   width: 256,

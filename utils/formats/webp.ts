@@ -1,4 +1,5 @@
-import { textAt, viewOf, type Bytes, type Size } from "./bytes";
+import { textAt, viewOf, type Bytes } from "./bytes";
+import type { Size } from "./geometry";
 
 export function isWholeWebp(bytes: Bytes): boolean {
   return 8 + viewOf(bytes).getUint32(4, true) <= bytes.length;

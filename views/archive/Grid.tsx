@@ -6,6 +6,7 @@ import { dayOf, formatDay, nameDay, readClock } from "../../utils/archive/captur
 import { GAP, type GridRow } from "../../utils/archive/grid";
 import type { Sort } from "../../utils/db/archiveQuery";
 import type { Tile } from "../../utils/db/search";
+import { UNTITLED } from "../../utils/wording";
 import { GridTile } from "./GridTile";
 import type { Selected } from "./useSelection";
 
@@ -24,7 +25,7 @@ interface Props {
 }
 
 function captionOf({ title, specimen }: Tile, sort: Sort): string | undefined {
-  if (sort === "title") return title || "Untitled";
+  if (sort === "title") return title || UNTITLED;
   if (sort === "specimen") return specimen || "No specimen";
 }
 

@@ -7,6 +7,7 @@ import { LIGHT } from "../../constants/colors";
 import { usePalette } from "../../hooks/usePalette";
 import { formatCapturedAt } from "../../utils/archive/capturedAt";
 import type { Tile } from "../../utils/db/search";
+import { UNTITLED } from "../../utils/wording";
 
 interface Props extends Omit<Tile, "key"> {
   size: number;
@@ -22,7 +23,7 @@ export const GridTile = memo(function GridTile(props: Props): ReactNode {
   const { id, title, specimen, capturedAt, thumbPath, thumbState, mime } = props;
   const { size, caption, selected, onPress, onLongPress } = props;
   const palette = usePalette();
-  const name = [title, specimen].filter(Boolean).join(", ") || "Untitled";
+  const name = [title, specimen].filter(Boolean).join(", ") || UNTITLED;
   return (
     <Pressable
       testID="archive-tile"

@@ -80,7 +80,6 @@ export function CaptureScreen(): ReactNode {
         <QuickSheet
           arrival={arrival}
           waiting={arrivals.length - 1}
-          visible={focused}
           carried={arrival.from === "shutter" ? carried : null}
           onCarry={(form) => arrival.from === "shutter" && setCarried(form)}
           onDone={(outcome) => {

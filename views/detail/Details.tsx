@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Chip } from "../../components/Chip";
 import { Section } from "../../components/Section";
 import type { ShownImage } from "../../hooks/useShownImage";
+import { UNCATEGORISED } from "../../utils/archive/labels";
 import { formatMagnification } from "../../utils/archive/typed";
 import { Fact } from "./Fact";
 
@@ -16,12 +17,17 @@ export function Details({ image }: { image: ShownImage }): ReactNode {
       {specimen && <Fact name="Specimen">{specimen}</Fact>}
       {magnification && <Fact name="Magnification">{formatMagnification(magnification)}</Fact>}
       {stain && <Fact name="Stain">{stain}</Fact>}
-      <Fact name="Category">{categoryName ?? "Uncategorised"}</Fact>
+      <Fact name="Category">{categoryName ?? UNCATEGORISED}</Fact>
       {tagNames.length > 0 && <Fact name="Tags">{chips(tagNames)}</Fact>}
       {collections.length > 0 && <Fact name="Collections">{chips(collections)}</Fact>}
       {lab && (
         <Fact name="Lab">
           <Chip tone="peach" icon="flask" label={lab.name} />
+        </Fact>
+      )}
+      {image.labId && !lab && (
+        <Fact name="Lab">
+          One that you have left. Its members still see this image and its notes.
         </Fact>
       )}
       <Fact name="Author">{authorName}</Fact>

@@ -2,7 +2,8 @@ import { Image, type ImageProps, type ImageRef } from "expo-image";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { reducedEdge } from "../../utils/device/reducedEdge";
-import type { Size } from "../../utils/formats/bytes";
+import { loadScaled } from "../../utils/device/scaledImage";
+import type { Size } from "../../utils/formats/geometry";
 
 interface Props extends Pick<ImageProps, "accessibilityLabel"> {
   uri: string;
@@ -19,7 +20,7 @@ export function FullPicture({ uri, size, onLoad, onError, accessibilityLabel }: 
 
   useEffect(() => {
     if (edge === null) return;
-    const loading = Image.loadAsync({ uri }, { maxWidth: edge, maxHeight: edge });
+    const loading = loadScaled(uri, edge);
     loading.then(setReduced).then(
       () => settle(true),
       () => settle(false),

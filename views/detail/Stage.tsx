@@ -43,6 +43,7 @@ export function Stage({ image, onPrevious, onNext, enlarged, onEnlarge }: Props)
           {thumbnail && outcome !== "shown" && (
             <Image
               source={{ uri: thumbnail }}
+              cachePolicy="memory"
               accessibilityLabel=""
               style={StyleSheet.absoluteFill}
             />

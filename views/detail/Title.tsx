@@ -7,6 +7,7 @@ import { useDraft } from "../../hooks/useDraft";
 import type { ShownImage } from "../../hooks/useShownImage";
 import { useWorkspace } from "../../hooks/useStore";
 import { editImages } from "../../utils/archive/edit";
+import { UNTITLED } from "../../utils/wording";
 import { UnsavedText } from "./UnsavedText";
 
 /** Its author edits it in place. */
@@ -18,7 +19,7 @@ export function Title({ image }: { image: ShownImage }): ReactNode {
   );
   const heading = (
     <Text kind="title" paddingVertical="$2" color={draft.text ? "$text" : "$quiet"}>
-      {draft.text || "Untitled"}
+      {draft.text || UNTITLED}
     </Text>
   );
 

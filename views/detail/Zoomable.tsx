@@ -8,16 +8,11 @@ import {
 } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
 import { ResumableZoom, type ResumableZoomRefType } from "react-native-zoom-toolkit";
-import {
-  deepestScale,
-  fitInside,
-  nextScale,
-  zoomAbout,
-  type Point,
-} from "../../utils/archive/zoom";
+import { deepestScale, fitInside, nextScale, zoomAbout } from "../../utils/archive/zoom";
 import { listenToWheel } from "../../utils/device/wheel";
-import type { Size } from "../../utils/formats/bytes";
+import type { Point, Size } from "../../utils/formats/geometry";
 import type { Steps } from "./useNeighbours";
 
 /** Wheel pixels that double the scale. */
@@ -62,11 +57,16 @@ export function Zoomable({
       if (focus) rescale(focus, (scale) => nextScale(scale, deepest), true);
     });
 
-  function onSwipe(direction: string): void {
+  function step(direction: string): void {
     if (zoom.current?.getState().scale !== 1) return;
     if (direction === "left") onNext?.();
     if (direction === "right") onPrevious?.();
   }
+  // The library calls this one on the UI thread.
+  const onSwipe = (direction: string): void => {
+    "worklet";
+    scheduleOnRN(step, direction);
+  };
 
   return (
     <GestureDetector gesture={doubleTap}>

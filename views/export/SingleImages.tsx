@@ -15,6 +15,7 @@ import type { Key, Tile } from "../../utils/db/search";
 import { shareOriginal } from "../../utils/export/shareOriginal";
 import { useTilesQuery } from "../../utils/store/archive";
 import { ensureOriginal } from "../../utils/sync/originals";
+import { nameOfImage } from "../../utils/wording";
 
 const PAGE = 20;
 
@@ -37,7 +38,7 @@ export function SingleImages({ query }: { query: ArchiveQuery }): ReactNode {
           <Row
             key={tile.id}
             start={<Thumbnail {...tile} size={40} />}
-            title={tile.title || tile.specimen || "Untitled"}
+            title={nameOfImage(tile)}
             subtitle={formatCapturedAt(tile.capturedAt)}
             end={<Icon name="share-outline" color="blueText" />}
             disabled={share.busy}

@@ -10,10 +10,9 @@ import { COLUMN_WIDTH } from "../../constants/layout";
 import type { Lab } from "../../contract/labs";
 import { can } from "../../contract/roles";
 import { useNow } from "../../hooks/useNow";
-import { useObservable } from "../../hooks/useObservable";
 import type { Post } from "../../utils/db/labFeed";
-import { online } from "../../utils/device/network";
 import { useFeedBegunQuery, usePostsInfiniteQuery } from "../../utils/store/labs";
+import { NotLoaded } from "./NotLoaded";
 import { PostRow } from "./PostRow";
 
 /** A post that reaches the server while the pages are being read is both waiting and arrived. */
@@ -61,18 +60,8 @@ export function LabFeed({ lab }: { lab: Lab }): ReactNode {
 function EmptyFeed({ lab }: { lab: Lab }): ReactNode {
   const navigation = useNavigation();
   const { currentData: begun } = useFeedBegunQuery(lab.id);
-  const connected = useObservable(online);
+  if (!begun) return <NotLoaded part="images" />;
 
-  if (!begun && connected) return <Loading label="Loading the lab's images" />;
-  if (!begun) {
-    return (
-      <StateMessage
-        icon="cloud-offline-outline"
-        title="This lab has not loaded yet"
-        message="Its images will appear once you have a connection."
-      />
-    );
-  }
   const mayPost = can(lab.role, "post");
   const toCapture = StackActions.popTo("Tabs", { screen: "Capture" });
   return (

@@ -10,6 +10,7 @@ import { ROLE_NAMES } from "../../utils/labs/wording";
 import { useMembersQuery } from "../../utils/store/labs";
 import { counted } from "../../utils/wording";
 import { MemberSheet } from "./MemberSheet";
+import { NotLoaded } from "./NotLoaded";
 
 const AT_A_TIME = 50;
 
@@ -20,7 +21,8 @@ export function MemberList({ lab, manage }: { lab: Lab; manage?: boolean }): Rea
   const [shown, setShown] = useState(AT_A_TIME);
   const [openedId, setOpenedId] = useState<string>();
   if (error) return <ReadFailed error={error} onRetry={refetch} />;
-  if (!members?.length) return <Loading label="Loading the members" />;
+  if (!members) return <Loading />;
+  if (members.length === 0) return <NotLoaded part="members" />;
 
   const opened = members.find(({ userId }) => userId === openedId);
   return (

@@ -7,9 +7,10 @@ import { Thumbnail } from "../../components/Thumbnail";
 import { Touchable } from "../../components/Touchable";
 import { useLabThumbnail } from "../../hooks/useLabThumbnail";
 import { useWorkspace } from "../../hooks/useStore";
+import { formatMagnification } from "../../utils/archive/typed";
 import type { Post } from "../../utils/db/labFeed";
 import { timeAgo } from "../../utils/labs/wording";
-import { counted } from "../../utils/wording";
+import { counted, nameOfImage } from "../../utils/wording";
 
 const THUMBNAIL = 104;
 
@@ -25,8 +26,11 @@ export const PostRow = memo(function PostRow(post: Post & { now: number }): Reac
   const { account } = useWorkspace();
   useLabThumbnail(id, post.thumbDue === 1);
 
-  const title = post.title || post.specimen || "Untitled";
-  const facts = [post.title && post.specimen, post.magnification && `${post.magnification}x`]
+  const title = nameOfImage(post);
+  const facts = [
+    post.title && post.specimen,
+    post.magnification && formatMagnification(post.magnification),
+  ]
     .filter(Boolean)
     .join(" · ");
   const author = post.authorName ?? account?.user.displayName;

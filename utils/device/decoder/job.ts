@@ -1,5 +1,5 @@
 import type { ImageMime } from "../../../contract/images";
-import type { Size } from "../../formats/bytes";
+import type { Size } from "../../formats/geometry";
 
 /** What the page asks of a decoding worker. */
 export interface Job {

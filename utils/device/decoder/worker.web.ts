@@ -1,5 +1,6 @@
 import { FOR_THUMBNAIL, isDeep, toBitmap, type Bounds } from "../../formats/bitmap";
-import { firstCorner, isSideways, upright, type Bytes, type Size } from "../../formats/bytes";
+import type { Bytes } from "../../formats/bytes";
+import { firstCorner, isSideways, upright, type Size } from "../../formats/geometry";
 import { readExif } from "../../formats/exif";
 import { hideWebpExif } from "../../formats/webp";
 import { decodeHeic } from "./heic.web";

@@ -1,15 +1,6 @@
 // What the Capture screen asks of a camera, on a phone and in a browser alike.
 import type { IncomingFile } from "../../../utils/device/fileTypes";
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from "../../../utils/formats/geometry";
 
 /** Something that the camera can be set to, in the camera's own units. */
 export interface Adjustment {

@@ -27,15 +27,13 @@ interface Props {
   arrival: Arrival;
   /** How many more sheets follow this one. */
   waiting: number;
-  /** Hiding it keeps what was typed. */
-  visible: boolean;
   carried: QuickForm | null;
   onCarry(form: QuickForm | null): void;
   onDone(outcome: "saved" | "closed" | "discarded"): void;
 }
 
 export function QuickSheet(props: Props): ReactNode {
-  const { arrival, waiting, visible, carried, onCarry, onDone } = props;
+  const { arrival, waiting, carried, onCarry, onDone } = props;
   const { ids, from } = arrival;
   const { archive } = useWorkspace();
   const navigation = useNavigation();
@@ -98,7 +96,6 @@ export function QuickSheet(props: Props): ReactNode {
     onCarry(null);
   }
 
-  if (!visible) return null;
   const title = from === "shutter" ? "New shot" : `Details for ${counted(ids.length, "image")}`;
   return (
     <FormikProvider value={form}>

@@ -8,7 +8,7 @@ import {
 import { YStack } from "tamagui";
 import { Chip } from "../../../components/Chip";
 import { useObservable } from "../../../hooks/useObservable";
-import type { Size } from "../camera/types";
+import type { Size } from "../../../utils/formats/geometry";
 import { CENTRED_GUIDE, dragGuide, placeGuide, type Circle } from "./geometry";
 import { FocusMark, Grid, Guide } from "./Overlays";
 import { gridShown, guideCircle, guideShown } from "./preferences";

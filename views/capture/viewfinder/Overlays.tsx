@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Circle, YStack } from "tamagui";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
-import type { Point, Size } from "../camera/types";
+import type { Point, Size } from "../../../utils/formats/geometry";
 import { placeGuide, type Circle as GuideCircle } from "./geometry";
 import type { Mark } from "./useFocusLock";
 

@@ -2,7 +2,8 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 import { YStack } from "tamagui";
 import { Loading } from "../../../components/Loading";
-import type { CameraState, Size } from "../camera/types";
+import type { CameraState } from "../camera/types";
+import type { Size } from "../../../utils/formats/geometry";
 import { CameraTrouble } from "./CameraTrouble";
 import { fitFrame } from "./geometry";
 

@@ -107,7 +107,8 @@ export function Viewfinder(props: Props): ReactNode {
             saving={shots.saving}
             counting={counting}
             onShutter={pressShutter}
-            canImport={!storageFull && !props.importing}
+            // iOS cannot open a shot's sheet over a picker.
+            canImport={!storageFull && !props.importing && !shots.saving && !counting}
             onImport={props.onImport}
           />
         </YStack>

@@ -1,5 +1,5 @@
 // Where the frame and the circular guide sit. The guide is only ever drawn, never applied.
-import type { Point, Size } from "../camera/types";
+import type { Point, Size } from "../../../utils/formats/geometry";
 
 /** The centre in fractions of the frame, and the radius in fractions of its shorter side. */
 export interface Circle extends Point {

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { logError } from "../../../utils/device/errorLog";
 import { showNotice } from "../../../utils/device/notices";
-import type { FocusLock, Point, Size } from "../camera/types";
+import type { FocusLock } from "../camera/types";
+import type { Point, Size } from "../../../utils/formats/geometry";
 
 interface Request {
   lock: FocusLock;

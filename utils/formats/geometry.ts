@@ -1,0 +1,21 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Exif orientations 5 to 8 store the picture on its side. */
+export const isSideways = (orientation: number): boolean => orientation >= 5 && orientation <= 8;
+
+export function upright({ width, height }: Size, orientation = 1): Size {
+  return isSideways(orientation) ? { width: height, height: width } : { width, height };
+}
+
+/** At which sides of the upright picture an orientation puts the first stored pixel. */
+export function firstCorner(orientation: number): { right: boolean; bottom: boolean } {
+  return { right: [2, 3, 6, 7].includes(orientation), bottom: [3, 4, 7, 8].includes(orientation) };
+}
