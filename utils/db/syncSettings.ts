@@ -3,7 +3,7 @@ import type { Reader, Transaction } from "./database";
 
 export interface BackupState {
   on: boolean;
-  /** When the server last took something while backup was on. */
+  /** When backup last finished with nothing left to send. */
   lastBackupAt: Stamp | null;
 }
 
@@ -18,14 +18,11 @@ export async function writeBackupOn(tx: Transaction, on: boolean): Promise<void>
   await tx.run("UPDATE sync_settings SET backup_on = ?", [Number(on)]);
 }
 
-export async function writeLastBackup(tx: Transaction, at: Stamp): Promise<void> {
-  await tx.run("UPDATE sync_settings SET last_backup_at = ? WHERE backup_on", [at]);
-}
-
-/** For what another device has backed up. It never moves the time back. */
+/** Does nothing while anything is still to be sent, and never moves the time back. */
 export async function advanceLastBackup(tx: Transaction, at: Stamp): Promise<void> {
   await tx.run(
-    "UPDATE sync_settings SET last_backup_at = max(coalesce(last_backup_at, ''), ?) WHERE backup_on",
+    `UPDATE sync_settings SET last_backup_at = max(coalesce(last_backup_at, ''), ?)
+     WHERE backup_on AND NOT EXISTS (SELECT 1 FROM pending_ops)`,
     [at],
   );
 }

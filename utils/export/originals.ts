@@ -31,7 +31,7 @@ export async function visitOriginals(
     if (originalPath !== null && size === bytes) return originalPath;
     if (size !== null) throw new Error("The file on this device is damaged.");
     if (silence) throw silence;
-    return ensureOriginal(workspace, id);
+    return ensureOriginal(workspace, id, signal);
   }
 
   async function find(image: ArchiveImage): Promise<Finding> {
@@ -48,8 +48,9 @@ export async function visitOriginals(
       const images = await readImages(workspace.archive.db, ids.slice(start, start + PAGE));
       const findings = images.flatMap((image) => (image.deletedAt ? [] : limit(find, image)));
       for (const finding of findings) {
+        const found = await finding;
         if (signal.aborted) return;
-        await visit(await finding);
+        await visit(found);
       }
     }
   } finally {

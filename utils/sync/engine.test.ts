@@ -76,7 +76,7 @@ test.each([400, 403, 413])("a %i fails at once", async (status) => {
 });
 
 test.each([null, 502])(
-  "a server that is away (%s) uses no tries, and is asked seldom",
+  "a server that is away (%s) uses no tries, and is found within 30 s of its return",
   async (status) => {
     const { server, device, archive } = await oneDevice();
     server.network = failing(status);
@@ -84,11 +84,11 @@ test.each([null, 502])(
     for (let count = 0; count < 20; count++) await addImage(archive);
     await pass(DAY / 12);
     expect(device.status.unreachable).toBe(true);
-    expect(calls.length).toBeLessThan(25);
+    expect(calls.filter(({ name }) => name !== "ping").length).toBeLessThan(5);
     expect(await readTroubles(archive.db)).toEqual([]);
 
     server.network = workingNetwork;
-    await pass(10 * MINUTE);
+    await pass(MINUTE / 2);
     expect(device.status.unreachable).toBe(false);
     expect(await device.queue()).toEqual({ waiting: 0, failed: 0 });
   },
@@ -141,4 +141,24 @@ test("an edit made while its image is on the way is sent after it", async () => 
   await letThrough();
   expect(remote(id)).toMatchObject({ title: "Second", links: [{ linked: true }] });
   expect(await device.image(id)).toMatchObject({ title: "Second", syncState: "synced" });
+});
+
+test("the time of the last backup stands still while an upload fails", async () => {
+  const { server, device, archive } = await oneDevice();
+  const done = await addImage(archive);
+  await pass();
+  const before = await readBackup(archive.db);
+
+  server.network = only("upload", failing(413, "Too large"));
+  await pass(MINUTE);
+  await addImage(archive);
+  await editImages(archive, [done], { title: "Edited" });
+  await pass();
+  await device.pull();
+  expect(await readBackup(archive.db)).toEqual(before);
+
+  server.network = workingNetwork;
+  await retryAll(archive);
+  await pass();
+  expect((await readBackup(archive.db)).lastBackupAt).toBe(new Date().toISOString());
 });

@@ -16,6 +16,9 @@ export interface Engine {
   stop(): Promise<void>;
 }
 
+/** Looking for the server costs one small request, so it need not wait as long as an op. */
+const LONGEST_PROBE_WAIT_MS = 30_000;
+
 /** No answer, or a proxy's answer that the server behind it is down. */
 const isAway = (error: unknown): boolean => hasStatus(error, null, 502, 503, 504);
 
@@ -34,7 +37,7 @@ export function startEngine(archive: Archive, api: SyncApi, report: Link["report
 
   function connectLater(): void {
     disconnect();
-    timer = setTimeout(connect, retryDelay(++misses));
+    timer = setTimeout(connect, Math.min(retryDelay(++misses), LONGEST_PROBE_WAIT_MS));
   }
 
   function connect(): void {

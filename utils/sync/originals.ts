@@ -19,15 +19,20 @@ export async function downloadChecked(
   id: string,
   sha256: string,
   path: string,
+  signal?: AbortSignal,
 ): Promise<void> {
   const draft = `${archive.id}/downloads/${id}`;
-  await api.download(id, "original", draft);
+  await api.download(id, "original", draft, signal);
   if ((await hashFile(draft)) === sha256) return moveFile(draft, path);
   await removeFile(draft);
   throw new Error("The image was damaged on its way here. Try again.");
 }
 
-async function fetchOriginal({ archive, account }: Workspace, id: string): Promise<void> {
+async function fetchOriginal(
+  { archive, account }: Workspace,
+  id: string,
+  signal?: AbortSignal,
+): Promise<void> {
   const [image] = await readImages(archive.db, [id]);
   if (!image) throw new Error(DELETED);
   if (image.originalPath !== null && (await fileSize(image.originalPath)) !== null) return;
@@ -44,7 +49,7 @@ async function fetchOriginal({ archive, account }: Workspace, id: string): Promi
     throw new Error("Storage is full. Free some space to fetch the original.");
   }
   const originalPath = image.originalPath ?? originalPathFor(archive.id, id, image.mime);
-  await downloadChecked(archive, account.api, id, image.sha256, originalPath).catch(
+  await downloadChecked(archive, account.api, id, image.sha256, originalPath, signal).catch(
     (error: unknown) => {
       throw hasStatus(error, 404) ? missing : error;
     },
@@ -58,8 +63,12 @@ async function fetchOriginal({ archive, account }: Workspace, id: string): Promi
 }
 
 /** The path of an original. If this device lacks it, it is fetched and checked against its hash. */
-export async function ensureOriginal(workspace: Workspace, id: string): Promise<string> {
-  await inLane(`${workspace.archive.id} ${id}`, () => fetchOriginal(workspace, id));
+export async function ensureOriginal(
+  workspace: Workspace,
+  id: string,
+  signal?: AbortSignal,
+): Promise<string> {
+  await inLane(`${workspace.archive.id} ${id}`, () => fetchOriginal(workspace, id, signal));
   const [image] = await readImages(workspace.archive.db, [id]);
   if (!image?.originalPath) throw new Error(DELETED);
   return image.originalPath;

@@ -19,14 +19,10 @@ async function apply(tx: Transaction, page: Changes): Promise<boolean> {
     await queueBacklog(tx);
   }
   const readAgain = page.labels.length > 0 && (await receiveLabels(tx, page.labels));
-  const latest = page.images
-    .map(({ updatedAt }) => updatedAt)
-    .sort()
-    .pop();
-  if (latest) {
-    await receivePage(tx, page.images);
-    await advanceLastBackup(tx, latest);
-  }
+  if (page.images.length > 0) await receivePage(tx, page.images);
+  const backedUp = page.images.flatMap(({ remoteKey, updatedAt }) => (remoteKey ? updatedAt : []));
+  const latest = backedUp.sort().pop();
+  if (latest) await advanceLastBackup(tx, latest);
   await writeCursor(tx, readAgain ? null : page.cursor);
   return readAgain || page.more;
 }

@@ -10,7 +10,7 @@ import {
   type PendingOp,
 } from "../db/opTurns";
 import { addUploadOps, among, refreshSyncStates } from "../db/pendingOps";
-import { writeLastBackup } from "../db/syncSettings";
+import { advanceLastBackup } from "../db/syncSettings";
 import { logError, messageOf } from "../device/errorLog";
 import { createAlarm, type Alarm } from "./alarm";
 import { interruptible } from "./interruptible";
@@ -49,7 +49,7 @@ async function attempt(
     // A thumbnail may have been made meanwhile.
     await addUploadOps(tx, subject);
     await refreshSyncStates(tx, subject);
-    await writeLastBackup(tx, nextStamp(Date.now()));
+    await advanceLastBackup(tx, nextStamp(Date.now()));
   });
 }
 
