@@ -167,7 +167,12 @@ describeBothForms((connect) => {
     await teacher.api.removeMember(lab.id, pupil.user.id);
     await hears("lab.changed");
     hangUp();
-    expect(heard).toEqual(["ready", "image.posted", "comment.created", "lab.changed"]);
+    expect(heard.filter((type) => type !== "heartbeat")).toEqual([
+      "ready",
+      "image.posted",
+      "comment.created",
+      "lab.changed",
+    ]);
     expect(onClose).not.toHaveBeenCalled();
   });
 
