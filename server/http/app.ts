@@ -37,6 +37,8 @@ export async function createApp(
     connectionTimeout: SILENCE_MS,
     trustProxy: settings.trustedProxies,
     frameworkErrors: sendError,
+    // That answer has no CORS headers. While it stops, the server answers as usual and hangs up.
+    return503OnClosing: false,
   });
   acceptEmptyBodies(app);
   app.setErrorHandler(sendError);
