@@ -40,7 +40,6 @@ export async function openDatabase(name: string): Promise<Database> {
     // On iOS only fullfsync reaches the flash.
     await connection.execAsync(`
       PRAGMA locking_mode = EXCLUSIVE;
-      PRAGMA page_size = 16384;
       PRAGMA cache_size = -65536;
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
@@ -61,7 +60,7 @@ function takeTurns(connection: SQLiteDatabase): Database {
   const prepared = preparedStatements(connection);
   const listeners = new Set<(topics: Topic[]) => void>();
   const reader: Reader = {
-    all: (sql, params = []) => connection.getAllAsync(sql, params),
+    all: (sql, params = []) => prepared.all(sql, params),
     first: (sql, params = []) => connection.getFirstAsync(sql, params),
   };
 
@@ -72,7 +71,6 @@ function takeTurns(connection: SQLiteDatabase): Database {
       const touched = new Set<Topic>();
       const tx: Transaction = {
         ...reader,
-        all: (sql, params = []) => prepared.all(sql, params),
         run: (sql, params = []) => prepared.run(sql, params),
         touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
       };

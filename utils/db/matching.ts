@@ -12,13 +12,11 @@ export type Span = [first: number, last: number];
 /** A condition that keeps a column of places to the part of the archive being read. */
 type Scope = (column: Sql) => Sql;
 
-const FIRST_STRETCH = 256;
+const FIRST_STRETCH = 2048;
 const LONGEST_STRETCH = 16_384;
 
 export const HIDDEN = raw("(SELECT seq FROM images WHERE deleted_at IS NOT NULL)");
 export const SHOWN = raw("images INDEXED BY images_shown WHERE deleted_at IS NULL");
-const SHOWN_WITH_SIGNATURES = raw(`images INDEXED BY images_shown
-  CROSS JOIN image_signatures USING (seq) WHERE deleted_at IS NULL`);
 
 export function spanOf({ from, to }: ArchiveQuery): Span {
   return [
@@ -58,29 +56,34 @@ function labelsOf({ collectionId, tagIds = [] }: ArchiveQuery): Sql[] {
 /** Selects as `value` the places in scope that match the words and filters. Dates are a scope. */
 export function selectMatches(query: ArchiveQuery, scope: Scope): Sql {
   const { text, categoryId, labId, magnification } = query;
-  const has = (labels: Sql): Sql =>
-    sql`seq IN (${linkedTo(labels)} AND ${scope(raw("image_seq"))})`;
-  const links = labelsOf(query).map(has);
+  const inScope = (labels: Sql): Sql => sql`${linkedTo(labels)} AND ${scope(raw("image_seq"))}`;
+  const has = (labels: Sql): Sql => sql`seq IN (${inScope(labels)})`;
+  const [label, ...otherLabels] = labelsOf(query);
   const columns = Object.entries({ category_id: categoryId, lab_id: labId, magnification }).flatMap(
     ([name, value]) => (value === undefined ? [] : [sql`${raw(name)} IS ${value}`]),
   );
-  // Links are in scope already, and without a wider condition SQLite looks up only those.
-  const filters = joined(
-    [...(links.length > 0 ? links : [scope(raw("seq"))]), ...columns],
-    " AND ",
-  );
-
   const words = searchWords(text).map((word) => {
     const tags = tagsHolding(word);
     return sql`(${inText(word)} OR EXISTS (${tags}) AND ${has(tags)})`;
   });
-  if (words.length === 0) return sql`SELECT seq AS value FROM ${SHOWN} AND ${filters}`;
-  const found = joined(words, " AND ");
-  // The CASE keeps SQLite from asking of every row first whether it is hidden.
-  return columns.length > 0
-    ? sql`SELECT seq AS value FROM ${SHOWN_WITH_SIGNATURES} AND ${filters} AND ${found}`
-    : sql`SELECT seq AS value FROM image_signatures
-        WHERE ${filters} AND CASE WHEN ${found} THEN seq NOT IN ${HIDDEN} END`;
+
+  // The narrowest table leads. It is read in date order, so a full page stops the reading.
+  const readsImages = columns.length > 0 || words.length === 0;
+  const [leader, ...followers] = [
+    ...(label ? [sql`(${inScope(label)})`] : []),
+    ...(readsImages ? [raw("images INDEXED BY images_shown")] : []),
+    ...(words.length > 0 ? [raw("image_signatures")] : []),
+  ];
+  const tables = [leader, ...followers.map((table) => sql`${table} USING (seq)`)];
+  const conditions = [
+    ...(label ? otherLabels.map((other) => sql`+${has(other)}`) : [scope(raw("seq"))]),
+    // The CASE keeps SQLite from asking of every row first whether it is hidden.
+    ...(readsImages
+      ? [raw("deleted_at IS NULL"), ...columns, ...words]
+      : [sql`CASE WHEN ${joined(words, " AND ")} THEN seq NOT IN ${HIDDEN} END`]),
+  ];
+  return sql`SELECT seq AS value FROM ${joined(tables, " CROSS JOIN ")}
+    WHERE ${joined(conditions, " AND ")}`;
 }
 
 interface Scan {

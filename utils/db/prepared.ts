@@ -1,4 +1,4 @@
-// Compiling a short statement takes longer than running it, and each shot makes the same few.
+// Compiling a short statement takes longer than running it, and shots and searches repeat a few.
 import type {
   SQLiteBindParams,
   SQLiteDatabase,

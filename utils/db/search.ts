@@ -48,8 +48,9 @@ async function placesByDate(db: Reader, query: ArchiveQuery, page: Page): Promis
 
   let places: number[] = [];
   await scanMatches(db, query, { span, descending, signal }, async (matches) => {
+    // As a bare parameter, the limit would make SQLite compile the statement anew on each run.
     const next = sql`${matches} ORDER BY seq ${raw(descending ? "DESC" : "ASC")}
-      LIMIT ${limit - places.length}`;
+      LIMIT ${limit} - ${places.length}`;
     places = places.concat(await readValues<number>(db, next));
     return places.length < limit;
   });
