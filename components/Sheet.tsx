@@ -56,6 +56,8 @@ export function Sheet(props: PropsWithChildren<Props>): ReactNode {
           paddingBottom={insets.bottom}
           borderTopLeftRadius={20}
           borderTopRightRadius={20}
+          borderTopWidth={1}
+          borderColor="$line"
           backgroundColor="$page"
           y={0}
           enterStyle={{ y: 60 }}
