@@ -1,6 +1,7 @@
 // The twelve acceptance checks, in Chromium against the real server.
 import type { Page } from "@playwright/test";
-import { createClient, sha256 } from "../test/server/client";
+import { hashOf } from "../test/hash";
+import { createClient } from "../test/server/client";
 import { createAccount, emailOf, PASSWORD } from "./support/account";
 import { deleteLabel, expectTitles, filterBy, labelImages } from "./support/archive";
 import { takeShot } from "./support/capture";
@@ -84,7 +85,7 @@ test("4. Offline capture syncs later", async ({ openDevice, server }) => {
   const { images } = await remote.ok("GET /changes");
   expect(images).toHaveLength(2);
   for (const { id, sha256: recorded } of images) {
-    expect(sha256(await remote.ok(`GET /images/${id}/original`))).toBe(recorded);
+    expect(hashOf(await remote.ok(`GET /images/${id}/original`))).toBe(recorded);
   }
 });
 

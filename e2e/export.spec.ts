@@ -1,5 +1,5 @@
-import { createHash } from "node:crypto";
 import fs from "node:fs";
+import { hashOf } from "../test/hash";
 import { drawSlide } from "../test/pictures";
 import { readZip } from "../test/readZip";
 import { hasSamples, samplePath } from "../test/samples";
@@ -17,8 +17,6 @@ import {
   text,
   tiles,
 } from "./support/screen";
-
-const hashOf = (bytes: Buffer) => createHash("sha256").update(bytes).digest("hex");
 
 test("offline and without an account: everything, the current results, one image", async ({
   openDevice,

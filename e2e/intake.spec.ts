@@ -1,6 +1,6 @@
-import { createHash } from "node:crypto";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
+import { hashOf } from "../test/hash";
 import { hasSamples, samplePath, samples } from "../test/samples";
 import { cornersOf, distance, drawQuarters, drawVariants, SIZE, writeTiff } from "../test/variants";
 import { importFiles } from "./support/capture";
@@ -8,7 +8,6 @@ import { expect, test } from "./support/fixtures";
 import { button, openTab, startWithoutAccount, text, tiles } from "./support/screen";
 import { killBrowser, storedFiles } from "./support/storage";
 
-const hashOf = (bytes: Buffer) => createHash("sha256").update(bytes).digest("hex");
 const chosen = (name: string, buffer: Buffer) => ({ name, mimeType: "image/jpeg", buffer });
 
 /** Waits for so many thumbnails, and gives each by its original's hash. */

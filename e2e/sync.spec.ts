@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
 import sharp from "sharp";
+import { hashOf } from "../test/hash";
 import { drawSlide } from "../test/pictures";
 import { hasSamples, samplePath, samples } from "../test/samples";
-import { createClient, sha256 } from "../test/server/client";
+import { createClient } from "../test/server/client";
 import { createAccount, emailOf, PASSWORD, signIn } from "./support/account";
 import { importFiles, takeShot } from "./support/capture";
 import { openImage, shareOriginal } from "./support/detail";
@@ -106,7 +107,7 @@ test("an upload that drops halfway goes on from there after a restart", async ({
   await device.page.goto("/");
   await expect
     .poll(() => recordsOn(server.url))
-    .toMatchObject([{ sha256: sha256(buffer), remoteKey: expect.any(String) }]);
+    .toMatchObject([{ sha256: hashOf(buffer), remoteKey: expect.any(String) }]);
   expect(offsets[0]).toBe("offset=1000000");
   await untilSynced(device.page);
 });

@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { hashOf } from "../test/hash";
 import { seededRandom } from "../test/pictures";
 import { startServer } from "../test/runningServer";
-import { createClient, recordOf, register, sha256 } from "../test/server/client";
+import { createClient, recordOf, register } from "../test/server/client";
 import { createData } from "../test/server/data";
 
 const PIECE = 100_000;
@@ -58,7 +59,7 @@ test("twenty kills under writes lose nothing that was acknowledged", async () =>
           `PUT /images/${id}/original?offset=${state.received}`,
           file.subarray(state.received),
         );
-      expect(sha256(await user.ok(`GET /images/${id}/original`))).toBe(sha256(file));
+      expect(hashOf(await user.ok(`GET /images/${id}/original`))).toBe(hashOf(file));
     }
   } finally {
     await server.stop();

@@ -1,5 +1,5 @@
 // Taking files into a real archive on the phone code path.
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { Platform } from "react-native";
@@ -10,8 +10,6 @@ import { incomingFile } from "../utils/device/incoming";
 import { pickPhotos } from "../utils/device/pickers";
 import { deviceFolder } from "./deviceFolder";
 import { chooseFiles } from "./pickedFiles";
-
-export const hashOf = (bytes: Uint8Array) => createHash("sha256").update(bytes).digest("hex");
 
 export const newArchive = () => openArchive(randomUUID());
 

@@ -4,7 +4,7 @@ import { createMemoryServer } from "../utils/api/memoryServer";
 import type { Api } from "../utils/api/types";
 import { writeFile } from "../utils/device/files";
 import { signUp, type Connect } from "./apiForms";
-import { hashOf } from "./intake";
+import { hashOf } from "./hash";
 
 export const SHARED = { name: "Year 9", description: "", visibility: "shared" } as const;
 

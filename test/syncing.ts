@@ -22,7 +22,8 @@ import { startEngine, type Engine } from "../utils/sync/engine";
 import type { SyncStatus } from "../utils/sync/link";
 import { queueImages, setBackup } from "../utils/sync/queue";
 import { signUp } from "./apiForms";
-import { hashOf, newArchive, storedPath } from "./intake";
+import { hashOf } from "./hash";
+import { newArchive, storedPath } from "./intake";
 import { setConnected } from "./standins/@react-native-community/netinfo";
 
 export { setConnected };

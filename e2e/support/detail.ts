@@ -1,7 +1,7 @@
 // Opening an image and reading what Image Detail says of it.
-import { createHash } from "node:crypto";
 import fs from "node:fs";
 import { expect, type Page } from "@playwright/test";
+import { hashOf } from "../../test/hash";
 import { button, openTab, text, tiles } from "./screen";
 
 export const capturedAt = (page: Page) => page.getByTestId("captured-at");
@@ -25,6 +25,6 @@ export async function shareOriginal(page: Page, control = "Share original") {
   await button(page, control).click();
   const download = await starting;
   const bytes = fs.readFileSync(await download.path());
-  const sha256 = createHash("sha256").update(bytes).digest("hex");
+  const sha256 = hashOf(bytes);
   return { name: download.suggestedFilename(), bytes, sha256 };
 }

@@ -3,7 +3,8 @@ import Database from "better-sqlite3";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import { createClient, emailOf, PASSWORD, sha256 } from "../../test/server/client";
+import { hashOf } from "../../test/hash";
+import { createClient, emailOf, PASSWORD } from "../../test/server/client";
 import { startServer } from "../start";
 
 let env;
@@ -36,7 +37,7 @@ test("the data of 1.0.0 opens with its accounts, archive, lab and unfinished upl
       { title: "Half sent", remoteKey: null },
     ]);
     const [onion, , halfSent] = images;
-    expect(sha256(await pupil.ok(`GET /images/${onion.id}/original`))).toBe(onion.sha256);
+    expect(hashOf(await pupil.ok(`GET /images/${onion.id}/original`))).toBe(onion.sha256);
     const finished = await pupil.ok(
       `PUT /images/${halfSent.id}/original?offset=12`,
       Buffer.from("second half"),
@@ -50,7 +51,7 @@ test("the data of 1.0.0 opens with its accounts, archive, lab and unfinished upl
       ],
       comments: [{ authorName: "Teacher", body: "Sharp" }],
     });
-    expect(sha256(await teacher.ok(`GET /images/${onion.id}/original`))).toBe(
+    expect(hashOf(await teacher.ok(`GET /images/${onion.id}/original`))).toBe(
       feed.images[0].memberFile.sha256,
     );
   } finally {

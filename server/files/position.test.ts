@@ -2,9 +2,9 @@ import ExifReader from "exifreader";
 import { ExifTool } from "exiftool-vendored";
 import fs from "node:fs";
 import sharp from "sharp";
+import { hashOf } from "../../test/hash";
 import { drawSlide } from "../../test/pictures";
 import { hasSamples, samplePath, samples } from "../../test/samples";
-import { sha256 } from "../../test/server/client";
 import { openSite } from "../../test/server/site";
 
 let site, lab;
@@ -27,7 +27,7 @@ const located = () =>
   slide()
     .withExif({ IFD0: { Model: "Scope" }, IFD3: GPS })
     .withXmp(XMP);
-const pixels = async (file) => sha256(await sharp(file).raw().toBuffer());
+const pixels = async (file) => hashOf(await sharp(file).raw().toBuffer());
 
 /** Read with another library than the server's. */
 function expectNoPosition(file) {
@@ -39,7 +39,7 @@ function expectNoPosition(file) {
 async function share(file, mime = "image/jpeg") {
   const id = await lab.member.addImage(file, { labId: lab.labId, mime });
   const download = await lab.viewer.call(`GET /images/${id}/original`);
-  expect(sha256(await lab.member.ok(`GET /images/${id}/original`))).toBe(sha256(file));
+  expect(hashOf(await lab.member.ok(`GET /images/${id}/original`))).toBe(hashOf(file));
   const { memberFile } = await lab.viewer.ok(`GET /images/${id}`);
   return { id, memberFile, status: download.status, copy: download.body };
 }
@@ -57,7 +57,7 @@ test.each(["jpeg", "png", "webp", "avif"])(
     const { memberFile, copy } = await share(file, `image/${format}`);
     expect(memberFile).toEqual({
       kind: "withoutPosition",
-      sha256: sha256(copy),
+      sha256: hashOf(copy),
       bytes: copy.length,
     });
     expectNoPosition(copy);
@@ -85,7 +85,7 @@ test("a file without a position reaches members untouched", async () => {
     .jpeg()
     .toBuffer();
   const { memberFile, copy } = await share(file);
-  expect([memberFile, sha256(copy)]).toEqual([{ kind: "original" }, sha256(file)]);
+  expect([memberFile, hashOf(copy)]).toEqual([{ kind: "original" }, hashOf(file)]);
 });
 
 test.each([
@@ -171,7 +171,7 @@ test.each([
         facts.hasPosition ? "withoutPosition" : "original",
       ]);
       if (facts.hasPosition) expectNoPosition(copy);
-      else expect(sha256(copy)).toBe(facts.sha256);
+      else expect(hashOf(copy)).toBe(facts.sha256);
     }
   },
 );

@@ -1,15 +1,14 @@
 // A plain client of the HTTP API and /live, which knows nothing of the app.
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { EventEmitter, once } from "node:events";
 import WebSocket from "ws";
-
-export const sha256 = (bytes: Uint8Array) => createHash("sha256").update(bytes).digest("hex");
+import { hashOf } from "../hash";
 
 /** The least that `PUT /images/:id` takes for these bytes. */
 export const recordOf = (file: Uint8Array, fields = {}) => ({
   capturedAt: "2027-01-06T14:03:22.123+01:00",
   timeSource: "shutter",
-  sha256: sha256(file),
+  sha256: hashOf(file),
   mime: "image/jpeg",
   bytes: file.length,
   width: 1200,

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { describeBothForms, signUp } from "../../test/apiForms";
-import { filesIn, hashOf } from "../../test/intake";
+import { hashOf } from "../../test/hash";
+import { filesIn } from "../../test/intake";
 import { drawSlide } from "../../test/pictures";
 import { storedBytes } from "../../test/syncing";
 import { fileSize, writeFile } from "../device/files";

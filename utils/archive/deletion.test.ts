@@ -1,7 +1,8 @@
 import fs from "node:fs";
 import { waitFor } from "@testing-library/react-native";
 import { archiveForEachTest } from "../../test/archive";
-import { allImages, filesIn, hashOf, importPicked, storedPath } from "../../test/intake";
+import { hashOf } from "../../test/hash";
+import { allImages, filesIn, importPicked, storedPath } from "../../test/intake";
 import { drawSlide } from "../../test/pictures";
 import { EVERYTHING } from "../db/archiveQuery";
 import { readImage, setImageFiles } from "../db/images";

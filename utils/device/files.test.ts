@@ -1,8 +1,9 @@
-import { createHash, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import fs from "node:fs";
 import { File } from "expo-file-system";
 import fc from "fast-check";
 import { deviceFolder, moveDeviceFolder } from "../../test/deviceFolder";
+import { hashOf } from "../../test/hash";
 import {
   fileSize,
   hashFile,
@@ -27,7 +28,7 @@ test("reads back any range of what was written", () =>
 test("hashes a file that takes several reads", async () => {
   const bytes = randomBytes(33_000_001);
   await writeFile("a/large", bytes);
-  expect(await hashFile("a/large")).toBe(createHash("sha256").update(bytes).digest("hex"));
+  expect(await hashFile("a/large")).toBe(hashOf(bytes));
 });
 
 test("a write that fails halfway leaves the earlier file and no draft", async () => {

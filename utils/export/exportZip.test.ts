@@ -6,14 +6,8 @@ import { Platform } from "react-native";
 import { addPhotos, backUp } from "../../test/accounts";
 import { signUp } from "../../test/apiForms";
 import { moveDeviceFolder } from "../../test/deviceFolder";
-import {
-  allImages,
-  filesIn,
-  hashOf,
-  importPicked,
-  newArchive,
-  storedPath,
-} from "../../test/intake";
+import { hashOf } from "../../test/hash";
+import { allImages, filesIn, importPicked, newArchive, storedPath } from "../../test/intake";
 import { readZip } from "../../test/readZip";
 import { hasSamples, samplePath, samples } from "../../test/samples";
 import { createMemoryServer, failing } from "../api/memoryServer";

@@ -1,5 +1,6 @@
 import fs from "node:fs";
-import { allImages, hashOf, importPicked, storedPath } from "../../test/intake";
+import { hashOf } from "../../test/hash";
+import { allImages, importPicked, storedPath } from "../../test/intake";
 import { drawSlide } from "../../test/pictures";
 import {
   addImage,

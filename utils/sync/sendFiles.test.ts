@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { moveDeviceFolder } from "../../test/deviceFolder";
-import { hashOf } from "../../test/intake";
+import { hashOf } from "../../test/hash";
 import {
   addImage,
   addThumbnail,

@@ -1,7 +1,8 @@
 // Three devices with wrong clocks edit one archive over a network that drops, repeats and reorders.
 import * as expoCrypto from "expo-crypto";
 import { signUp } from "../../test/apiForms";
-import { allImages, hashOf } from "../../test/intake";
+import { hashOf } from "../../test/hash";
+import { allImages } from "../../test/intake";
 import { seededRandom } from "../../test/pictures";
 import { addImage, addThumbnail, Device, onFakeClock, pass, storedBytes } from "../../test/syncing";
 import { mergeLinks } from "../../contract/merge";

@@ -14,7 +14,8 @@ import {
   shutter,
   type,
 } from "../../test/captureSteps";
-import { hashOf, storedPath } from "../../test/intake";
+import { hashOf } from "../../test/hash";
+import { storedPath } from "../../test/intake";
 import { launchApp, press } from "../../test/launchApp";
 import { phone, resetPhone } from "../../test/phoneCamera";
 import { drawSlide } from "../../test/pictures";

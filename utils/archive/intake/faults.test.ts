@@ -9,11 +9,11 @@ import {
   step,
   struck,
 } from "../../../test/faults";
+import { hashOf } from "../../../test/hash";
 import {
   allImages,
   cameraPath,
   filesIn,
-  hashOf,
   importPicked,
   newArchive,
   storedPath,

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import { addImage, archiveForEachTest } from "../../../test/archive";
-import { allImages, hashOf, importPicked, storedPath } from "../../../test/intake";
+import { hashOf } from "../../../test/hash";
+import { allImages, importPicked, storedPath } from "../../../test/intake";
 import { drawSlide } from "../../../test/pictures";
 import { checkOriginal } from "../original";
 

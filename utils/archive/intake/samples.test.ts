@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import sharp from "sharp";
-import { allImages, hashOf, importPicked, newArchive, storedPath } from "../../../test/intake";
+import { hashOf } from "../../../test/hash";
+import { allImages, importPicked, newArchive, storedPath } from "../../../test/intake";
 import { hasSamples, samplePath, samples } from "../../../test/samples";
 import { isCutShort } from "../../formats/describe";
 import { formatCapturedAt } from "../capturedAt";

@@ -1,14 +1,8 @@
 import fs from "node:fs";
 import { File } from "expo-file-system";
 import { moveDeviceFolder } from "../../../test/deviceFolder";
-import {
-  allImages,
-  cameraGiving,
-  filesIn,
-  hashOf,
-  newArchive,
-  storedPath,
-} from "../../../test/intake";
+import { hashOf } from "../../../test/hash";
+import { allImages, cameraGiving, filesIn, newArchive, storedPath } from "../../../test/intake";
 import { drawSlide } from "../../../test/pictures";
 import { withComment } from "../../../test/variants";
 import { runSession } from "../../store/run";
